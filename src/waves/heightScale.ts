@@ -1,0 +1,25 @@
+import { scaleLinear } from 'd3-scale';
+
+/** The colour scale shared by the map, the legend, height badges and chart bars. */
+export const HEIGHT_STOPS = [
+  { meters: 0, color: '#0B2A55' },
+  { meters: 0.5, color: '#12428A' },
+  { meters: 1, color: '#1666B3' },
+  { meters: 1.5, color: '#158BC4' },
+  { meters: 2, color: '#1BAFC4' },
+  { meters: 2.5, color: '#41C9B4' },
+  { meters: 3, color: '#8ADB9C' },
+  { meters: 4, color: '#EFE27C' },
+  { meters: 5, color: '#F9AE55' },
+  { meters: 6, color: '#F2704E' },
+  { meters: 8, color: '#D23483' },
+  { meters: 10, color: '#F6D5F7' },
+] as const;
+
+export const MAX_SCALE_METERS = 10;
+
+/** Returns a CSS `rgb()` colour for a wave height in metres. */
+export const getHeightColor: (meters: number) => string = scaleLinear<string>()
+  .domain(HEIGHT_STOPS.map((stop) => stop.meters))
+  .range(HEIGHT_STOPS.map((stop) => stop.color))
+  .clamp(true);
