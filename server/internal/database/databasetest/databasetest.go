@@ -1,0 +1,66 @@
+// Package databasetest gives each test its own migrated database on the PostgreSQL server at TEST_DATABASE_URL.
+package databasetest
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"errors"
+	"fmt"
+	"net/url"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/stretchr/testify/require"
+
+	"offing/server/internal/database"
+)
+
+var serverURL = cmp.Or(os.Getenv("TEST_DATABASE_URL"), "postgres://localhost:5432/postgres")
+
+// NewPool returns a pool on a new migrated database, which is dropped when the test ends.
+func NewPool(t testing.TB) *pgxpool.Pool {
+	t.Helper()
+	pool, err := database.Open(context.Background(), NewURL(t))
+	require.NoError(t, err)
+	t.Cleanup(pool.Close)
+	return pool
+}
+
+// NewURL returns the URL of a new migrated database, which is dropped when the test ends.
+func NewURL(t testing.TB) string {
+	t.Helper()
+	template, err := getTemplate()
+	require.NoError(t, err, "the tests need PostgreSQL with PostGIS at TEST_DATABASE_URL")
+
+	name := "offing_test_" + strings.ToLower(rand.Text())
+	require.NoError(t, executeOnServer(fmt.Sprintf("CREATE DATABASE %s TEMPLATE %s", name, template.name)))
+	t.Cleanup(func() {
+		require.NoError(t, executeOnServer(fmt.Sprintf("DROP DATABASE %s WITH (FORCE)", name)))
+	})
+	databaseURL, err := buildDatabaseURL(name)
+	require.NoError(t, err)
+	return databaseURL
+}
+
+func executeOnServer(statement string) error {
+	ctx := context.Background()
+	connection, err := pgx.Connect(ctx, serverURL)
+	if err != nil {
+		return err
+	}
+	_, err = connection.Exec(ctx, statement)
+	return errors.Join(err, connection.Close(ctx))
+}
+
+func buildDatabaseURL(name string) (string, error) {
+	parsedURL, err := url.Parse(serverURL)
+	if err != nil {
+		return "", fmt.Errorf("parse TEST_DATABASE_URL: %w", err)
+	}
+	parsedURL.Path = "/" + name
+	return parsedURL.String(), nil
+}
