@@ -1,0 +1,153 @@
+package wavemodel
+
+import (
+	"fmt"
+	"math"
+	"time"
+)
+
+// Field is one quantity of the model. Values are SI, except for temperature (°C) and cloud cover (%).
+type Field int
+
+// The fields, grouped by layer. Their order is part of the file format, and each wave train lists
+// height, period and direction in that order.
+const (
+	WindSpeed Field = iota
+	WindDirection
+	CombinedHeight
+	PeakPeriod
+	PeakDirection
+	WindSeaHeight
+	WindSeaPeriod
+	WindSeaDirection
+	Swell1Height
+	Swell1Period
+	Swell1Direction
+	Swell2Height
+	Swell2Period
+	Swell2Direction
+	Swell3Height
+	Swell3Period
+	Swell3Direction
+
+	WindGust
+
+	AirTemperature
+	CloudCover
+	EastwardWind
+	NorthwardWind
+)
+
+// Plane holds the stored form of one field, a code for each cell of a grid.
+type Plane []uint16
+
+const missingCode = math.MaxUint16
+
+// quantity maps the physically possible values of a field to codes, at the precision the API reports.
+type quantity struct {
+	minimum, maximum float64
+	codesPerUnit     float64
+}
+
+var (
+	heightQuantity      = quantity{0, 40, 100}
+	periodQuantity      = quantity{0, 60, 10}
+	directionQuantity   = quantity{0, 360, 1}
+	speedQuantity       = quantity{0, 150, 10}
+	velocityQuantity    = quantity{-150, 150, 100}
+	temperatureQuantity = quantity{-110, 70, 10}
+	percentQuantity     = quantity{0, 100, 1}
+)
+
+var fieldQuantities = [...]quantity{
+	WindSpeed: speedQuantity, WindDirection: directionQuantity,
+	CombinedHeight: heightQuantity, PeakPeriod: periodQuantity, PeakDirection: directionQuantity,
+	WindSeaHeight: heightQuantity, WindSeaPeriod: periodQuantity, WindSeaDirection: directionQuantity,
+	Swell1Height: heightQuantity, Swell1Period: periodQuantity, Swell1Direction: directionQuantity,
+	Swell2Height: heightQuantity, Swell2Period: periodQuantity, Swell2Direction: directionQuantity,
+	Swell3Height: heightQuantity, Swell3Period: periodQuantity, Swell3Direction: directionQuantity,
+	WindGust:       speedQuantity,
+	AirTemperature: temperatureQuantity, CloudCover: percentQuantity,
+	EastwardWind: velocityQuantity, NorthwardWind: velocityQuantity,
+}
+
+// maxOutlierShare is the share of a field's cells that may hold an impossible value. A model can produce
+// a few; more than that indicates a damaged file.
+const maxOutlierShare = 1e-4
+
+// Quantize converts values, with NaN for no data, to their stored form. An impossible value is stored as
+// no data, and a field with many of them is an error.
+func (f Field) Quantize(values []float64) (Plane, error) {
+	q := fieldQuantities[f]
+	codeCount := (q.maximum-q.minimum)*q.codesPerUnit + 1
+	plane := make(Plane, len(values))
+	outlierCount := 0
+	for cellIndex, value := range values {
+		if code := (value-q.minimum)*q.codesPerUnit + 0.5; code >= 0 && code < codeCount {
+			plane[cellIndex] = uint16(code)
+			continue
+		}
+		plane[cellIndex] = missingCode
+		if !math.IsNaN(value) {
+			outlierCount++
+		}
+	}
+	if float64(outlierCount) > maxOutlierShare*float64(len(values)) {
+		return nil, fmt.Errorf("%d values are outside %g to %g", outlierCount, q.minimum, q.maximum)
+	}
+	return plane, nil
+}
+
+func (f Field) decode(code uint16) float64 {
+	q := fieldQuantities[f]
+	if q == directionQuantity {
+		return float64(code % 360)
+	}
+	// Dividing last gives the float64 nearest to the decimal value, which prints without a tail.
+	return (float64(code) + q.minimum*q.codesPerUnit) / q.codesPerUnit
+}
+
+// Layer is a group of fields that are downloaded and stored together.
+type Layer struct {
+	Name       string
+	firstField Field
+	fieldCount int
+	// requiredFieldCount is the number of leading fields that a cell needs to count as having data.
+	requiredFieldCount int
+}
+
+// A step is published once it has its WaveLayer. The other two come from the atmosphere model, have grids
+// of their own, and may be added later or never.
+var (
+	WaveLayer    = Layer{Name: "waves", firstField: WindSpeed, fieldCount: 17, requiredFieldCount: 3}
+	GustLayer    = Layer{Name: "gust", firstField: WindGust, fieldCount: 1, requiredFieldCount: 1}
+	WeatherLayer = Layer{Name: "weather", firstField: AirTemperature, fieldCount: 4, requiredFieldCount: 4}
+
+	allLayers = []Layer{WaveLayer, GustLayer, WeatherLayer}
+)
+
+// ListFields returns the layer's fields in the order of LayerData.Planes.
+func (l Layer) ListFields() []Field {
+	fields := make([]Field, l.fieldCount)
+	for index := range fields {
+		fields[index] = l.firstField + Field(index)
+	}
+	return fields
+}
+
+// LayerData is a layer of one step, ready to publish.
+type LayerData struct {
+	Step     StepID
+	Layer    Layer
+	Geometry Geometry
+	Planes   []Plane
+}
+
+// StepID names the forecast that one model run makes for one hour. Both times are whole hours in UTC.
+type StepID struct {
+	CycleTime time.Time
+	ValidTime time.Time
+}
+
+// ForecastHour is the number of hours from the cycle to the valid time.
+func (s StepID) ForecastHour() int { return int(s.ValidTime.Sub(s.CycleTime) / time.Hour) }

@@ -1,0 +1,91 @@
+package wavemodel
+
+import (
+	"fmt"
+	"math"
+)
+
+const (
+	searchRadiusKilometers = 35.0
+	earthRadiusKilometers  = 6371.0088
+	radiansPerDegree       = math.Pi / 180
+	// maxColumnCount admits grids as fine as 1/6 degree and bounds the memory that a header can claim.
+	maxColumnCount = 2160
+)
+
+// Geometry is a regular grid that covers the globe. Rows run from 90° N to 90° S and columns run
+// eastward from West.
+type Geometry struct {
+	ColumnCount int
+	RowCount    int
+	West        float64
+}
+
+// Validate reports an error unless the cells are square and few enough to hold in memory.
+func (g Geometry) Validate() error {
+	if g.ColumnCount < 2 || g.ColumnCount > maxColumnCount || g.ColumnCount != 2*(g.RowCount-1) {
+		return fmt.Errorf("a %d x %d grid is not a global grid of square cells with at most %d columns",
+			g.ColumnCount, g.RowCount, maxColumnCount)
+	}
+	return nil
+}
+
+// CellCount is the number of values in a field on this grid.
+func (g Geometry) CellCount() int { return g.ColumnCount * g.RowCount }
+
+// SpacingDegrees is the distance between neighbouring rows and between neighbouring columns.
+func (g Geometry) SpacingDegrees() float64 { return 360 / float64(g.ColumnCount) }
+
+// GetPosition returns the centre of a cell, with the longitude in [-180, 180].
+func (g Geometry) GetPosition(cellIndex int) (latitude, longitude float64) {
+	row, column := cellIndex/g.ColumnCount, cellIndex%g.ColumnCount
+	return 90 - float64(row)*g.SpacingDegrees(), math.Remainder(g.West+float64(column)*g.SpacingDegrees(), 360)
+}
+
+// getCellIndex wraps column around the globe.
+func (g Geometry) getCellIndex(row, column int) int {
+	return row*g.ColumnCount + (column%g.ColumnCount+g.ColumnCount)%g.ColumnCount
+}
+
+// findNearestCell returns the cell that contains the position if it has data, and otherwise the nearest
+// cell with data within the search radius.
+func (g Geometry) findNearestCell(mask cellMask, latitude, longitude float64) (cellIndex int, isFound bool) {
+	if !(math.Abs(latitude) <= 90 && math.Abs(longitude) <= 360) { // Also false for NaN.
+		return 0, false
+	}
+	spacing := g.SpacingDegrees()
+	centerRow := int(math.Round((90 - latitude) / spacing))
+	centerColumn := int(math.Floor((longitude-g.West)/spacing + 0.5))
+	if center := g.getCellIndex(centerRow, centerColumn); mask.has(center) {
+		return center, true
+	}
+
+	const radiusDegrees = searchRadiusKilometers / earthRadiusKilometers / radiansPerDegree
+	rowRadius := int(math.Ceil(radiusDegrees / spacing))
+	// Meridians converge, so the radius spans more columns toward the poles.
+	narrowestScale := math.Cos(min(90, math.Abs(latitude)+radiusDegrees) * radiansPerDegree)
+	columnRadius := int(math.Ceil(min(180, radiusDegrees/narrowestScale) / spacing))
+
+	nearestDistance := searchRadiusKilometers
+	for row := max(0, centerRow-rowRadius); row <= min(g.RowCount-1, centerRow+rowRadius); row++ {
+		for column := centerColumn - columnRadius; column <= centerColumn+columnRadius; column++ {
+			candidate := g.getCellIndex(row, column)
+			if !mask.has(candidate) {
+				continue
+			}
+			cellLatitude, cellLongitude := g.GetPosition(candidate)
+			if distance := measureKilometers(latitude, longitude, cellLatitude, cellLongitude); distance <= nearestDistance {
+				cellIndex, nearestDistance, isFound = candidate, distance, true
+			}
+		}
+	}
+	return cellIndex, isFound
+}
+
+// measureKilometers is the haversine distance.
+func measureKilometers(latitudeA, longitudeA, latitudeB, longitudeB float64) float64 {
+	northward := math.Sin((latitudeB - latitudeA) * radiansPerDegree / 2)
+	eastward := math.Sin((longitudeB - longitudeA) * radiansPerDegree / 2)
+	scale := math.Cos(latitudeA*radiansPerDegree) * math.Cos(latitudeB*radiansPerDegree)
+	return 2 * earthRadiusKilometers * math.Asin(math.Sqrt(northward*northward+scale*eastward*eastward))
+}
