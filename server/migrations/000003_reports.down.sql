@@ -1,0 +1,1 @@
+DROP TABLE report_limit_entries, reports;
