@@ -1,0 +1,52 @@
+// Package config reads each process's settings from environment variables.
+package config
+
+import (
+	"fmt"
+	"log/slog"
+
+	"github.com/caarlos0/env/v11"
+)
+
+// Shared holds the settings that the API and the worker have in common.
+type Shared struct {
+	DatabaseURL   string     `env:"DATABASE_URL,notEmpty"`
+	GridDirectory string     `env:"GRID_DIRECTORY,notEmpty"`
+	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	// MetricsListenAddress is empty when metrics are not served.
+	MetricsListenAddress string `env:"METRICS_LISTEN_ADDRESS"`
+}
+
+// API holds the settings of cmd/api.
+type API struct {
+	Shared
+	HTTPListenAddress    string   `env:"HTTP_LISTEN_ADDRESS" envDefault:":8080"`
+	TrustedProxies       []string `env:"TRUSTED_PROXIES"`
+	ReportRateLimitPerIP int      `env:"REPORT_RATE_LIMIT_PER_IP" envDefault:"120"`
+}
+
+// Worker holds the settings of cmd/worker.
+type Worker struct {
+	Shared
+	NOMADSBaseURL        string `env:"NOMADS_BASE_URL" envDefault:"https://nomads.ncep.noaa.gov/pub/data/nccf/com/gfs/prod"`
+	NDBCBaseURL          string `env:"NDBC_BASE_URL" envDefault:"https://www.ndbc.noaa.gov"`
+	ForecastHorizonHours int    `env:"FORECAST_HORIZON_HOURS" envDefault:"120"`
+}
+
+// LoadAPI parses environment, which has the form of os.Environ. The last entry of a name wins.
+func LoadAPI(environment []string) (API, error) {
+	return parseEnvironment[API](environment)
+}
+
+// LoadWorker parses environment as LoadAPI does.
+func LoadWorker(environment []string) (Worker, error) {
+	return parseEnvironment[Worker](environment)
+}
+
+func parseEnvironment[Settings any](environment []string) (Settings, error) {
+	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: env.ToMap(environment)})
+	if err != nil {
+		return settings, fmt.Errorf("read configuration: %w", err)
+	}
+	return settings, nil
+}

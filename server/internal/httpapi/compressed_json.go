@@ -1,0 +1,98 @@
+package httpapi
+
+import (
+	"bytes"
+	"crypto/sha256"
+	"encoding/json"
+	"fmt"
+	"net/http"
+	"strconv"
+	"strings"
+	"sync"
+
+	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzip"
+)
+
+const jsonContentType = "application/json; charset=utf-8"
+
+// A gzip.Writer allocates about 1 MB, so writers are reused.
+var gzipWriters = sync.Pool{New: func() any {
+	writer, _ := gzip.NewWriterLevel(nil, gzip.BestSpeed) // Fails only for an invalid level.
+	return writer
+}}
+
+// encodedJSON is a response body that many requests can share.
+type encodedJSON struct {
+	body        []byte
+	getGzipBody func() []byte
+	entityTag   string
+}
+
+// encodeJSON marshals value for respondWithEncodedJSON, which compresses it at most once.
+func encodeJSON(value any) (*encodedJSON, error) {
+	body, err := json.Marshal(value)
+	if err != nil {
+		return nil, fmt.Errorf("marshal %T: %w", value, err)
+	}
+	digest := sha256.Sum256(body)
+	return &encodedJSON{
+		body:        body,
+		getGzipBody: sync.OnceValue(func() []byte { return compressBody(body) }),
+		// The tag is weak because both content codings share it.
+		entityTag: fmt.Sprintf(`W/"%x"`, digest[:12]),
+	}, nil
+}
+
+// respondWithEncodedJSON responds 200 with an ETag and gzip, or 304 when the client has that ETag.
+func respondWithEncodedJSON(c *gin.Context, encoded *encodedJSON) {
+	c.Header("ETag", encoded.entityTag)
+	if strings.Contains(c.GetHeader("If-None-Match"), strings.TrimPrefix(encoded.entityTag, "W/")) {
+		c.Header("Vary", "Accept-Encoding")
+		c.Status(http.StatusNotModified)
+		return
+	}
+	writeNegotiatedBody(c, encoded.body, encoded.getGzipBody)
+}
+
+// respondWithCompressedJSON responds 200 with gzip and no ETag. Bodies under about 1 kB are
+// faster through c.JSON.
+func respondWithCompressedJSON(c *gin.Context, value any) {
+	body, err := json.Marshal(value)
+	if err != nil {
+		respondWithError(c, fmt.Errorf("marshal %T: %w", value, err))
+		return
+	}
+	writeNegotiatedBody(c, body, func() []byte { return compressBody(body) })
+}
+
+func writeNegotiatedBody(c *gin.Context, body []byte, getGzipBody func() []byte) {
+	c.Header("Vary", "Accept-Encoding")
+	if acceptsGzip(c.GetHeader("Accept-Encoding")) {
+		c.Header("Content-Encoding", "gzip")
+		body = getGzipBody()
+	}
+	c.Data(http.StatusOK, jsonContentType, body)
+}
+
+func acceptsGzip(acceptEncoding string) bool {
+	for entry := range strings.SplitSeq(acceptEncoding, ",") {
+		coding, parameter, _ := strings.Cut(entry, ";")
+		if strings.EqualFold(strings.TrimSpace(coding), "gzip") {
+			weight, err := strconv.ParseFloat(strings.TrimPrefix(strings.TrimSpace(parameter), "q="), 64)
+			return err != nil || weight > 0
+		}
+	}
+	return false
+}
+
+func compressBody(body []byte) []byte {
+	writer := gzipWriters.Get().(*gzip.Writer)
+	defer gzipWriters.Put(writer)
+	var compressed bytes.Buffer
+	writer.Reset(&compressed)
+	// Writes to a bytes.Buffer cannot fail.
+	_, _ = writer.Write(body)
+	_ = writer.Close()
+	return compressed.Bytes()
+}

@@ -1,0 +1,28 @@
+// Package httpapi serves the API that openapi.yaml defines. A handler receives a request that is
+// already valid under that file, calls a domain package, and responds.
+package httpapi
+
+import (
+	"log/slog"
+	"time"
+)
+
+// Dependencies is everything that the handlers and the middleware use.
+type Dependencies struct {
+	Logger *slog.Logger
+	Now    func() time.Time
+	// TrustedProxies lists the CIDRs whose X-Forwarded-For header counts.
+	TrustedProxies []string
+}
+
+// Server implements the generated ServerInterface.
+type Server struct {
+	Dependencies
+	ServerInterface
+}
+
+func newServer(dependencies Dependencies) *Server {
+	return &Server{
+		Dependencies: dependencies,
+	}
+}

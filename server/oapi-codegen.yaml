@@ -1,0 +1,9 @@
+package: httpapi
+output: internal/httpapi/api.gen.go
+generate:
+  gin-server: true
+  models: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
