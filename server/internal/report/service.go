@@ -48,7 +48,7 @@ func (service *Service) List(ctx context.Context, box BoundingBox) ([]Report, er
 		// A small box needs the spatial index and a large one the time index, so the plan must not be cached.
 		rows, _ := service.pool.Query(ctx, `
 			SELECT `+reportColumns+` FROM reports
-			WHERE ST_Intersects(cell, ST_MakeEnvelope($1, $2, $3, $4, 4326)) AND created_at > $5
+			WHERE cell && ST_MakeEnvelope($1, $2, $3, $4, 4326) AND created_at > $5
 			ORDER BY created_at DESC, id LIMIT $6`,
 			pgx.QueryExecModeCacheDescribe,
 			part.West, part.South, part.East, part.North, service.now().Add(-lifetime), maxListLength)
