@@ -3,6 +3,8 @@ package httpapi
 import (
 	"errors"
 	"net/http"
+
+	"offing/server/internal/report"
 )
 
 var (
@@ -24,4 +26,10 @@ var problemTable = []problemMapping{
 	{errRouteNotFound, http.StatusNotFound, ProblemCodeNotFound, "No route has this path."},
 	{errMethodNotAllowed, http.StatusMethodNotAllowed, ProblemCodeMethodNotAllowed, "The route does not accept this method."},
 	{errBodyTooLarge, http.StatusRequestEntityTooLarge, ProblemCodeBodyTooLarge, "The request body exceeds 4096 bytes."},
+	{report.ErrNotFound, http.StatusNotFound, ProblemCodeNotFound, "The report does not exist."},
+	{report.ErrIDConflict, http.StatusConflict, ProblemCodeIDConflict, "A report with this id has another delete token."},
+	{report.ErrNotAtShore, http.StatusUnprocessableEntity, ProblemCodeNotAtShore, "You need to be within 300 m of the shoreline to report."},
+	{report.ErrLowAccuracy, http.StatusUnprocessableEntity, ProblemCodeLowAccuracy, "The location must be accurate to 100 m."},
+	{report.ErrStaleFix, http.StatusUnprocessableEntity, ProblemCodeStaleFix, "The location is more than 15 minutes old."},
+	{report.ErrRateLimited, http.StatusTooManyRequests, ProblemCodeRateLimited, "Slow down – try again soon."},
 }

@@ -5,6 +5,8 @@ package httpapi
 import (
 	"log/slog"
 	"time"
+
+	"offing/server/internal/report"
 )
 
 // Dependencies is everything that the handlers and the middleware use.
@@ -13,6 +15,9 @@ type Dependencies struct {
 	Now    func() time.Time
 	// TrustedProxies lists the CIDRs whose X-Forwarded-For header counts.
 	TrustedProxies []string
+
+	Reports            *report.Service
+	ReportAddressLimit *report.AddressLimit
 }
 
 // Server implements the generated ServerInterface.
