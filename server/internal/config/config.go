@@ -8,11 +8,15 @@ import (
 	"github.com/caarlos0/env/v11"
 )
 
+// Logging holds the settings that every process reads before it starts.
+type Logging struct {
+	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+}
+
 // Shared holds the settings that the API and the worker have in common.
 type Shared struct {
-	DatabaseURL   string     `env:"DATABASE_URL,notEmpty"`
-	GridDirectory string     `env:"GRID_DIRECTORY,notEmpty"`
-	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	DatabaseURL   string `env:"DATABASE_URL,notEmpty"`
+	GridDirectory string `env:"GRID_DIRECTORY,notEmpty"`
 	// MetricsListenAddress is empty when metrics are not served.
 	MetricsListenAddress string `env:"METRICS_LISTEN_ADDRESS"`
 }
@@ -41,6 +45,11 @@ func LoadAPI(environment []string) (API, error) {
 // LoadWorker parses environment as LoadAPI does.
 func LoadWorker(environment []string) (Worker, error) {
 	return parseEnvironment[Worker](environment)
+}
+
+// LoadLogging parses environment as LoadAPI does.
+func LoadLogging(environment []string) (Logging, error) {
+	return parseEnvironment[Logging](environment)
 }
 
 func parseEnvironment[Settings any](environment []string) (Settings, error) {

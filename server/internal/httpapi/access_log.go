@@ -8,21 +8,22 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+
+	"offing/server/internal/metrics"
 )
 
-// logRequests writes one line per request. It holds nothing that the client chose: a path, query,
-// header or address could locate a user.
-func logRequests(logger *slog.Logger) gin.HandlerFunc {
+// recordRequests logs and counts each request. It records nothing that the client chose: a path,
+// query, header or address could locate a user.
+func recordRequests(logger *slog.Logger, requestMetrics metrics.Requests) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		startTime := time.Now()
 		c.Next()
 
+		route, status, duration := getRouteName(c), c.Writer.Status(), time.Since(startTime)
+		requestMetrics.Observe(route, status, duration)
+
 		level := slog.LevelInfo
-		attributes := []slog.Attr{
-			slog.String("route", getRouteName(c)),
-			slog.Int("status", c.Writer.Status()),
-			slog.Duration("duration", time.Since(startTime)),
-		}
+		attributes := []slog.Attr{slog.String("route", route), slog.Int("status", status), slog.Duration("duration", duration)}
 		if lastError := c.Errors.Last(); lastError != nil {
 			level = slog.LevelError
 			attributes = append(attributes, slog.String("error", lastError.Error()))

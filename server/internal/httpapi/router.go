@@ -5,6 +5,8 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
+
+	"offing/server/internal/metrics"
 )
 
 func init() {
@@ -27,7 +29,12 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 		return nil, fmt.Errorf("set trusted proxies: %w", err)
 	}
 
-	router.Use(logRequests(dependencies.Logger), recoverPanics(), applyRoutePolicy, validator.validateRequest)
+	router.Use(
+		recordRequests(dependencies.Logger, metrics.NewRequests(dependencies.MetricsRegisterer)),
+		recoverPanics(),
+		applyRoutePolicy,
+		validator.validateRequest,
+	)
 	router.NoRoute(func(c *gin.Context) { respondWithError(c, errRouteNotFound) })
 	router.NoMethod(func(c *gin.Context) { respondWithError(c, errMethodNotAllowed) })
 	RegisterHandlersWithOptions(router, newServer(dependencies), GinServerOptions{ErrorHandler: respondWithBindingError})

@@ -6,11 +6,16 @@ import (
 	"log/slog"
 	"time"
 
+	"github.com/prometheus/client_golang/prometheus"
+
 	"offing/server/internal/report"
 )
 
 // Dependencies is everything that the handlers and the middleware use.
 type Dependencies struct {
+	// MetricsRegisterer may be nil.
+	MetricsRegisterer prometheus.Registerer
+
 	Logger *slog.Logger
 	Now    func() time.Time
 	// TrustedProxies lists the CIDRs whose X-Forwarded-For header counts.

@@ -1,0 +1,74 @@
+// Package worker assembles and schedules the jobs that fetch NOAA's data and delete expired data.
+package worker
+
+import (
+	"context"
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/prometheus/client_golang/prometheus"
+	"golang.org/x/sync/errgroup"
+
+	"offing/server/internal/config"
+	"offing/server/internal/database"
+	"offing/server/internal/metrics"
+	"offing/server/internal/wavemodel"
+)
+
+// Options is what a Worker takes from its process rather than from the environment.
+type Options struct {
+	Logger *slog.Logger
+	// Now decides which data is current. Schedules and timeouts follow the system clock.
+	Now func() time.Time
+}
+
+// Worker owns the jobs and their resources.
+type Worker struct {
+	settings  config.Worker
+	options   Options
+	pool      *pgxpool.Pool
+	model     *wavemodel.Store
+	registry  *prometheus.Registry
+	scheduler *scheduler
+}
+
+// Open prepares the jobs. It succeeds while the database or NOAA is down.
+func Open(ctx context.Context, settings config.Worker, options Options) (*Worker, error) {
+	pool, err := database.Open(ctx, settings.DatabaseURL)
+	if err != nil {
+		return nil, err
+	}
+	model, err := wavemodel.OpenStore(settings.GridDirectory, options.Logger)
+	if err != nil {
+		pool.Close()
+		return nil, err
+	}
+	worker := &Worker{settings: settings, options: options, pool: pool, model: model, registry: metrics.NewRegistry()}
+	if worker.scheduler, err = newScheduler(worker.buildJobs(), worker.registry, options.Logger); err != nil {
+		worker.Close()
+		return nil, err
+	}
+	return worker, nil
+}
+
+// Run runs each job at once and then on its schedule, and serves the metrics, until ctx ends.
+func (w *Worker) Run(ctx context.Context) error {
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return metrics.Serve(ctx, w.settings.MetricsListenAddress, w.registry, w.options.Logger) })
+	w.scheduler.run(ctx)
+	return group.Wait()
+}
+
+// TriggerJobs makes every job run now, or again as soon as its current run ends. It does not wait.
+func (w *Worker) TriggerJobs() {
+	for _, job := range w.scheduler.jobs {
+		job.trigger()
+	}
+}
+
+// Close releases the resources after Run has returned.
+func (w *Worker) Close() {
+	w.model.Close()
+	w.pool.Close()
+}
