@@ -65,3 +65,10 @@ export function rankByDistance<Item extends Coordinates>(
     .map((item) => ({ item, distanceMeters: getDistanceMeters(origin, item) }))
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
 }
+
+export const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_METERS);
+
+/** Returns the smaller angle between two bearings, in [0, 180]. */
+export function getAngleBetween(firstBearing: number, secondBearing: number): number {
+  return Math.abs(wrapLongitude(firstBearing - secondBearing));
+}

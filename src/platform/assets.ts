@@ -1,4 +1,4 @@
-export type AssetName = 'basemap' | 'mapPage' | 'places' | 'tideStations';
+export type AssetName = 'basemap' | 'mapPage' | 'places' | 'seaNames' | 'tideStations';
 
 /** Reads the data files that ship with the app. */
 export interface AssetReader {

@@ -1,0 +1,31 @@
+import { type Coordinates, getBearing, type Ranked } from '@/geo/coordinates';
+
+import type { Coastline } from './coastline';
+import type { Place, PlaceIndex } from './placeIndex';
+
+const MAX_PLACE_DISTANCE_METERS = 25_000;
+
+/** `bearing` points from the place to the spot, as in "12 km SW of Santa Cruz". */
+export type SpotName =
+  | { kind: 'place'; name: string; distanceMeters: number; bearing: number }
+  | { kind: 'sea'; name: string };
+
+/**
+ * Names a point after a place within 25 km, else after its sea. Inland and on unnamed lakes, it
+ * uses the nearest place at any distance.
+ */
+export async function findSpotName(
+  placeIndex: PlaceIndex,
+  coastline: Coastline,
+  point: Coordinates,
+): Promise<SpotName> {
+  const [nearbyPlace] = await placeIndex.findWithin(point, MAX_PLACE_DISTANCE_METERS);
+  if (nearbyPlace) return toPlaceName(nearbyPlace, point);
+  const seaName = await coastline.findSeaName(point);
+  if (seaName) return { kind: 'sea', name: seaName };
+  return toPlaceName(await placeIndex.findNearest(point), point);
+}
+
+function toPlaceName({ item, distanceMeters }: Ranked<Place>, point: Coordinates): SpotName {
+  return { kind: 'place', name: item.name, distanceMeters, bearing: getBearing(item, point) };
+}

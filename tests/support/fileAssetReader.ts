@@ -1,0 +1,29 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { AssetName, AssetReader } from '@/platform/assets';
+
+const ASSET_DIRECTORY = path.join(__dirname, '../../assets');
+
+const ASSET_PATHS: Record<AssetName, string> = {
+  basemap: 'geodata/basemap.pmtiles',
+  mapPage: 'generated/map-page.html',
+  places: 'geodata/coastal-places.tsv',
+  seaNames: 'geodata/sea-names.tsv',
+  tideStations: 'geodata/tide-stations.tsv',
+};
+
+const contents = new Map<AssetName, Promise<Uint8Array>>();
+
+function readBytes(name: AssetName): Promise<Uint8Array> {
+  const content = contents.get(name) ?? readFile(path.join(ASSET_DIRECTORY, ASSET_PATHS[name]));
+  contents.set(name, content);
+  return content;
+}
+
+/** Reads the app's real assets from the repository, for Node. */
+export const fileAssetReader: AssetReader = {
+  readBytes,
+  readRange: async (name, offset, length) =>
+    (await readBytes(name)).subarray(offset, offset + length),
+};
