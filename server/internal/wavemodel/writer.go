@@ -16,13 +16,13 @@ const MaxStoreBytes = 3_000_000_000
 
 // The errors of the writer.
 var (
-	ErrLocked    = errors.New("another writer holds the model store")
-	ErrStoreFull = errors.New("the model store is at its size limit")
+	ErrLocked     = errors.New("another writer holds the model store")
+	ErrStoreFull  = errors.New("the model store is at its size limit")
+	ErrEmptyLayer = errors.New("the layer has no cell with data")
 )
 
 // Writer changes the store. A file lock admits one at a time, and the kernel releases it when the process dies.
 type Writer struct {
-	gridDirectory    string
 	directory        versionDirectory
 	stagingDirectory string
 	lockFile         *os.File
@@ -39,7 +39,7 @@ func OpenWriter(gridDirectory string) (*Writer, error) {
 		return nil, err
 	}
 	writer := &Writer{
-		gridDirectory: gridDirectory, directory: directory,
+		directory:        directory,
 		stagingDirectory: filepath.Join(string(directory), "staging"), lockFile: lockFile,
 	}
 	err = syscall.Flock(int(lockFile.Fd()), syscall.LOCK_EX|syscall.LOCK_NB)
@@ -71,7 +71,7 @@ func (w *Writer) Publish(data LayerData) error {
 	}
 	mask := buildCellMask(data.Geometry.CellCount(), data.Planes[:data.Layer.requiredFieldCount])
 	if mask.countRecords() == 0 {
-		return fmt.Errorf("layer %s has no cell with data", data.Layer.Name)
+		return ErrEmptyLayer
 	}
 
 	var layer, height, wind []byte
