@@ -4,6 +4,7 @@ import (
 	"errors"
 	"net/http"
 
+	"offing/server/internal/buoy"
 	"offing/server/internal/report"
 )
 
@@ -32,4 +33,5 @@ var problemTable = []problemMapping{
 	{report.ErrLowAccuracy, http.StatusUnprocessableEntity, ProblemCodeLowAccuracy, "The location must be accurate to 100 m."},
 	{report.ErrStaleFix, http.StatusUnprocessableEntity, ProblemCodeStaleFix, "The location is more than 15 minutes old."},
 	{report.ErrRateLimited, http.StatusTooManyRequests, ProblemCodeRateLimited, "Slow down – try again soon."},
+	{buoy.ErrNotFound, http.StatusNotFound, ProblemCodeNotFound, "No station has this id."},
 }

@@ -8,6 +8,7 @@ import (
 
 	"github.com/prometheus/client_golang/prometheus"
 
+	"offing/server/internal/buoy"
 	"offing/server/internal/report"
 )
 
@@ -20,6 +21,7 @@ type Dependencies struct {
 	Now    func() time.Time
 	// TrustedProxies lists the CIDRs whose X-Forwarded-For header counts.
 	TrustedProxies []string
+	Buoys          *buoy.Store
 
 	Reports            *report.Service
 	ReportAddressLimit *report.AddressLimit
@@ -29,6 +31,7 @@ type Dependencies struct {
 type Server struct {
 	Dependencies
 	ServerInterface
+	buoyListCache buoyListCache
 }
 
 func newServer(dependencies Dependencies) *Server {
