@@ -2,6 +2,7 @@
 package api
 
 import (
+	"cmp"
 	"context"
 	"log/slog"
 	"net/http"
@@ -70,6 +71,9 @@ func (a *API) buildDependencies() httpapi.Dependencies {
 		TrustedProxies:     a.settings.TrustedProxies,
 		Reports:            report.NewService(a.pool, weather, a.options.Now),
 		ReportAddressLimit: report.NewAddressLimit(a.settings.ReportRateLimitPerIP),
+		Model:              a.model,
+		ModelName:          cmp.Or(a.options.SimulatedModelName, "NOAA GFS-Wave"),
+		IsModelSimulated:   a.options.SimulatedModelName != "",
 	}
 }
 

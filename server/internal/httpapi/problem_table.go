@@ -6,6 +6,7 @@ import (
 
 	"offing/server/internal/buoy"
 	"offing/server/internal/report"
+	"offing/server/internal/wavemodel"
 )
 
 var (
@@ -34,4 +35,8 @@ var problemTable = []problemMapping{
 	{report.ErrStaleFix, http.StatusUnprocessableEntity, ProblemCodeStaleFix, "The location is more than 15 minutes old."},
 	{report.ErrRateLimited, http.StatusTooManyRequests, ProblemCodeRateLimited, "Slow down – try again soon."},
 	{buoy.ErrNotFound, http.StatusNotFound, ProblemCodeNotFound, "No station has this id."},
+	{wavemodel.ErrNoGrid, http.StatusServiceUnavailable, ProblemCodeNoGrid, "No wave model data has been ingested yet."},
+	{wavemodel.ErrNoCoverage, http.StatusNotFound, ProblemCodeNoCoverage, "The wave model has no data within 35 km."},
+	{wavemodel.ErrNoTexture, http.StatusNotFound, ProblemCodeNotFound, "The texture does not exist. /grid has the current URLs."},
+	{wavemodel.ErrCorrupt, http.StatusServiceUnavailable, ProblemCodeUnavailable, "The stored model data failed its checksum."},
 }

@@ -10,6 +10,7 @@ import (
 
 	"offing/server/internal/buoy"
 	"offing/server/internal/report"
+	"offing/server/internal/wavemodel"
 )
 
 // Dependencies is everything that the handlers and the middleware use.
@@ -25,6 +26,11 @@ type Dependencies struct {
 
 	Reports            *report.Service
 	ReportAddressLimit *report.AddressLimit
+
+	Model *wavemodel.Store
+	// ModelName and IsModelSimulated label the data in /grid.
+	ModelName        string
+	IsModelSimulated bool
 }
 
 // Server implements the generated ServerInterface.
