@@ -14,7 +14,7 @@ const (
 	// Addresses are limited to Latin characters so that adjoining text in a script without spaces is kept.
 	addressCharacters = `!-~À-ɏ`
 	hostPrefix        = `(?:[a-z0-9À-ɏ-]+\.)+`
-	mailbox           = `(?:mailto:)?[a-z0-9À-ɏ._%+'-]+@`
+	mailbox           = `(?:\bmailto:)?[a-z0-9À-ɏ._%+'-]+@`
 	// Only listed domains count, because a missing space ("good.Then") looks like a host name.
 	topLevelDomains = `com|net|org|edu|gov|info|biz|io|co|app|dev|ai|xyz|site|online|shop|store|link|club|blog|` +
 		`ly|gg|gl|tv|cc|fm|eu|uk|ie|fr|de|nl|pt|ch|dk|fi|pl|gr|ru|ca|mx|br|ar|cl|pe|au|nz|za|jp|kr|cn|tw|ph`

@@ -2,6 +2,7 @@ package report
 
 import (
 	"encoding/json"
+	"math/rand/v2"
 	"os"
 	"strings"
 	"testing"
@@ -22,14 +23,14 @@ type noteCases struct {
 	Length   []noteCase[int]
 }
 
-func readNoteCases(t testing.TB) noteCases {
-	t.Helper()
+func readNoteCases(tb testing.TB) noteCases {
+	tb.Helper()
 	content, err := os.ReadFile("testdata/note_cases.json")
-	require.NoError(t, err)
+	require.NoError(tb, err)
 	var cases noteCases
-	require.NoError(t, json.Unmarshal(content, &cases))
-	require.NotEmpty(t, cases.Sanitize)
-	require.NotEmpty(t, cases.Length)
+	require.NoError(tb, json.Unmarshal(content, &cases))
+	require.NotEmpty(tb, cases.Sanitize)
+	require.NotEmpty(tb, cases.Length)
 	return cases
 }
 
@@ -46,6 +47,20 @@ func TestCountGraphemes(t *testing.T) {
 		t.Run(testCase.Name, func(t *testing.T) {
 			assert.Equal(t, testCase.Expected, countGraphemes(testCase.Input))
 		})
+	}
+}
+
+func TestSanitizeNoteIsIdempotent(t *testing.T) {
+	fragments := strings.Split("a|1|1.2|é|波|🌊| |.|.|@|/|:|(|-|`|~|com|.com|.me|www.|http|://|mailto:|\u200b|\u200d|\u212a", "|")
+	random := rand.New(rand.NewPCG(5, 5))
+	for range 20_000 {
+		var note strings.Builder
+		for range random.IntN(14) {
+			note.WriteString(fragments[random.IntN(len(fragments))])
+		}
+		expected := sanitizeNote(note.String())
+
+		require.Equal(t, expected, sanitizeNote(expected), "%q", note.String())
 	}
 }
 

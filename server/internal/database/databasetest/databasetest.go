@@ -22,27 +22,27 @@ import (
 var serverURL = cmp.Or(os.Getenv("TEST_DATABASE_URL"), "postgres://localhost:5432/postgres")
 
 // NewPool returns a pool on a new migrated database, which is dropped when the test ends.
-func NewPool(t testing.TB) *pgxpool.Pool {
-	t.Helper()
-	pool, err := database.Open(context.Background(), NewURL(t))
-	require.NoError(t, err)
-	t.Cleanup(pool.Close)
+func NewPool(tb testing.TB) *pgxpool.Pool {
+	tb.Helper()
+	pool, err := database.Open(context.Background(), NewURL(tb))
+	require.NoError(tb, err)
+	tb.Cleanup(pool.Close)
 	return pool
 }
 
 // NewURL returns the URL of a new migrated database, which is dropped when the test ends.
-func NewURL(t testing.TB) string {
-	t.Helper()
+func NewURL(tb testing.TB) string {
+	tb.Helper()
 	template, err := getTemplate()
-	require.NoError(t, err, "the tests need PostgreSQL with PostGIS at TEST_DATABASE_URL")
+	require.NoError(tb, err, "the tests need PostgreSQL with PostGIS at TEST_DATABASE_URL")
 
 	name := "offing_test_" + strings.ToLower(rand.Text())
-	require.NoError(t, executeOnServer(fmt.Sprintf("CREATE DATABASE %s TEMPLATE %s", name, template.name)))
-	t.Cleanup(func() {
-		require.NoError(t, executeOnServer(fmt.Sprintf("DROP DATABASE %s WITH (FORCE)", name)))
+	require.NoError(tb, executeOnServer(fmt.Sprintf("CREATE DATABASE %s TEMPLATE %s", name, template.name)))
+	tb.Cleanup(func() {
+		require.NoError(tb, executeOnServer(fmt.Sprintf("DROP DATABASE %s WITH (FORCE)", name)))
 	})
 	databaseURL, err := buildDatabaseURL(name)
-	require.NoError(t, err)
+	require.NoError(tb, err)
 	return databaseURL
 }
 
