@@ -1,5 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 
+import { getLuminance } from '@/ui/luminance';
+
 /** The colour scale shared by the map, the legend, height badges and chart bars. */
 export const HEIGHT_STOPS = [
   { meters: 0, color: '#0B2A55' },
@@ -23,3 +25,11 @@ export const getHeightColor: (meters: number) => string = scaleLinear<string>()
   .domain(HEIGHT_STOPS.map((stop) => stop.meters))
   .range(HEIGHT_STOPS.map((stop) => stop.color))
   .clamp(true);
+
+/** Above this relative luminance black text has more contrast than white, and both exceed 4.5. */
+const BLACK_TEXT_MIN_LUMINANCE = 0.179;
+
+/** Returns black or white, whichever is more readable on the height's colour. */
+export function getTextColorOnHeight(meters: number): string {
+  return getLuminance(getHeightColor(meters)) > BLACK_TEXT_MIN_LUMINANCE ? '#000000' : '#FFFFFF';
+}

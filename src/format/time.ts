@@ -1,0 +1,40 @@
+import { differenceInMinutes, format, isSameDay, isSameYear } from 'date-fns';
+import type { TFunction } from 'i18next';
+
+/** "07:12" or "7:12 AM". */
+export function formatTime(date: Date, uses24HourClock: boolean): string {
+  return format(date, uses24HourClock ? 'HH:mm' : 'h:mm a');
+}
+
+/** "07:00" or "7 AM"; minutes stay where a time zone is offset by a fraction of an hour. */
+export function formatHour(date: Date, uses24HourClock: boolean): string {
+  const hasMinutes = uses24HourClock || date.getMinutes() !== 0;
+  return hasMinutes ? formatTime(date, uses24HourClock) : format(date, 'h a');
+}
+
+/** The time, preceded by the date when it is not today. */
+export function formatTimestamp(date: Date, now: Date, uses24HourClock: boolean): string {
+  const time = formatTime(date, uses24HourClock);
+  if (isSameDay(date, now)) return time;
+  return `${format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy')}, ${time}`;
+}
+
+/** "14:00" in UTC. */
+export function formatUtcTime(date: Date): string {
+  return date.toISOString().slice(11, 16);
+}
+
+/** The UTC calendar day in a date-fns pattern of day fields, such as "EEE" or "d MMM". */
+export function formatUtcDay(date: Date, pattern: string): string {
+  return format(new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()), pattern);
+}
+
+/** "just now", "14 min ago", "5 h ago" or "3 days ago". */
+export function formatAge(t: TFunction, date: Date, now: Date): string {
+  const minuteCount = differenceInMinutes(now, date);
+  const hourCount = Math.floor(minuteCount / 60);
+  if (minuteCount < 1) return t('format.age.now');
+  if (hourCount < 1) return t('format.age.minutes', { count: minuteCount });
+  if (hourCount < 48) return t('format.age.hours', { count: hourCount });
+  return t('format.age.days', { count: Math.floor(hourCount / 24) });
+}

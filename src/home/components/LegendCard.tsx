@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FloatingSurface } from '@/ui/FloatingSurface';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { HeightLegend } from '@/waves/components/HeightLegend';
+import { openOfficialForecasts } from '@/waves/officialForecasts';
+
+import { openFromMap } from '../openFromMap';
+
+/** From this window width the disclaimer and the short credit share a line. */
+const SHARED_LINE_MIN_WIDTH = 375;
+/** From this window width the full credit fits on that line too. */
+const FULL_CREDIT_MIN_WIDTH = 440;
+
+export function LegendCard({ timeline }: { timeline: ReactNode }) {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const isCreditShort = width >= SHARED_LINE_MIN_WIDTH && width < FULL_CREDIT_MIN_WIDTH;
+
+  return (
+    <FloatingSurface style={styles.card}>
+      {timeline}
+      <HeightLegend />
+      <View style={styles.links}>
+        <Touchable
+          role="link"
+          label={t('common.disclaimer')}
+          accessibilityHint={t('map.legend.disclaimerHint')}
+          hitSlop={LINK_HIT_SLOP}
+          onPress={openOfficialForecasts}
+        >
+          <Text variant="footnote" color="secondaryText" style={styles.underlined}>
+            {t('common.disclaimer')}
+          </Text>
+        </Touchable>
+        <Touchable
+          role="link"
+          label={t('map.legend.attribution')}
+          accessibilityHint={t('map.legend.attributionHint')}
+          hitSlop={LINK_HIT_SLOP}
+          onPress={() => openFromMap('/about/attributions')}
+        >
+          <Text variant="footnote" color="secondaryText">
+            {t(isCreditShort ? 'map.legend.shortAttribution' : 'map.legend.attribution')}
+          </Text>
+        </Touchable>
+      </View>
+    </FloatingSurface>
+  );
+}
+
+const LINK_HIT_SLOP = { top: 10, bottom: 18 };
+
+const styles = StyleSheet.create({
+  card: { borderRadius: 22, paddingHorizontal: 14, paddingTop: 4, paddingBottom: 9 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  underlined: { textDecorationLine: 'underline' },
+});

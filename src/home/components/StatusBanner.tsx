@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FloatingSurface } from '@/ui/FloatingSurface';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import type { WaveLayerState } from '@/waves/hooks/useWaveLayer';
+
+import { useLayerStatus } from '../hooks/useLayerStatus';
+
+export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
+  const status = useLayerStatus(waveLayer);
+  const grid = waveLayer.layer?.grid;
+
+  return (
+    <View aria-live="polite" style={styles.banners}>
+      {status && (
+        <Touchable label={status.text} hitSlop={6} onPress={waveLayer.retry}>
+          <FloatingSurface style={styles.banner}>
+            <Icon name={status.icon} size={18} color="warning" />
+            <Text variant="label" color="warning" maxScale={1.3} style={styles.text}>
+              {status.text}
+            </Text>
+          </FloatingSurface>
+        </Touchable>
+      )}
+      {grid?.isSimulated && (
+        <FloatingSurface style={styles.modelName}>
+          <Text variant="label" color="secondaryText" maxScale={1.3}>
+            {grid.modelName}
+          </Text>
+        </FloatingSurface>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { alignItems: 'flex-start', gap: 6, pointerEvents: 'box-none' },
+  banner: { flexDirection: 'row', alignItems: 'center', gap: 7, borderRadius: 16, paddingHorizontal: 12, paddingVertical: 7 },
+  text: { flexShrink: 1 },
+  modelName: { paddingHorizontal: 10, paddingVertical: 2 },
+});

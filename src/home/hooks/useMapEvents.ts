@@ -1,0 +1,32 @@
+import { router, useSegments } from 'expo-router';
+
+import type { MapEvent } from '@/map/components/MapView';
+import { getBuoyHref, getReportHref, getSpotHref, type DetailHref } from '@/map/sheetLinks';
+import { playSelectionHaptic } from '@/ui/haptics';
+import type { WaveLayerState } from '@/waves/hooks/useWaveLayer';
+
+import { openFromMap } from '../openFromMap';
+
+export function useMapEvents(waveLayer: WaveLayerState): (event: MapEvent) => void {
+  const openPathname = `/${useSegments().join('/')}`;
+
+  /** A tap updates an open sheet of the same kind and replaces any other. */
+  function openDetail(href: DetailHref) {
+    playSelectionHaptic();
+    if (href.pathname === openPathname) router.setParams(href.params);
+    else openFromMap(href);
+  }
+
+  return (event) => {
+    switch (event.type) {
+      case 'pointTapped':
+        return openDetail(getSpotHref(event.point));
+      case 'buoyTapped':
+        return openDetail(getBuoyHref(event.id));
+      case 'reportsTapped':
+        return event.ids[0] && openDetail(getReportHref(event.ids[0]));
+      case 'texturesInvalid':
+        return waveLayer.reloadTextures();
+    }
+  };
+}

@@ -1,0 +1,51 @@
+import type { AppMessage, PageMessage, PageRequestMessage, PageRequests } from './messages';
+
+const REPLY_TIMEOUT_MS = 20_000;
+
+type Reply = Extract<PageMessage, { type: 'reply' | 'replyError' }>;
+
+let postToPage: ((text: string) => void) | null = null;
+let queuedMessages: AppMessage[] = [];
+let lastRequestId = 0;
+const replyListeners = new Map<number, (reply: Reply) => void>();
+
+/** Starts delivering messages to a page that is ready, beginning with `firstMessage`. */
+export function connectPage(post: (text: string) => void, firstMessage: AppMessage): void {
+  postToPage = post;
+  [firstMessage, ...queuedMessages].forEach(sendToPage);
+  queuedMessages = [];
+}
+
+export function disconnectPage(): void {
+  postToPage = null;
+}
+
+/** Sends the message now, or when the page is ready. */
+export function sendToPage(message: AppMessage): void {
+  if (postToPage) postToPage(JSON.stringify(message));
+  else queuedMessages.push(message);
+}
+
+export function requestFromPage<Name extends keyof PageRequests>(
+  name: Name,
+  input: PageRequests[Name]['input'],
+): Promise<PageRequests[Name]['output']> {
+  const requestId = ++lastRequestId;
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      receiveReply({ type: 'replyError', requestId, message: `no reply in ${REPLY_TIMEOUT_MS} ms` });
+    }, REPLY_TIMEOUT_MS);
+
+    replyListeners.set(requestId, (reply) => {
+      clearTimeout(timer);
+      if (reply.type === 'reply') resolve(reply.output as PageRequests[Name]['output']);
+      else reject(new Error(`Map page request ${name} failed: ${reply.message}`));
+    });
+    sendToPage({ type: 'request', requestId, name, input } as PageRequestMessage);
+  });
+}
+
+export function receiveReply(reply: Reply): void {
+  replyListeners.get(reply.requestId)?.(reply);
+  replyListeners.delete(reply.requestId);
+}

@@ -1,0 +1,46 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { connectQueryManagers } from '@/api/connectivity';
+import { getQueryClient } from '@/api/queryClient';
+import { i18n } from '@/i18n/i18n';
+import { useServices } from '@/platform/services';
+import { useSettings } from '@/settings/settingsStore';
+import { ColorSchemeContext } from '@/ui/theme';
+
+import { loadPersistedStores } from './persistedStores';
+
+/** Renders its children once the stored settings are read, so that nothing flashes in the defaults. */
+export function AppProviders({ children }: { children: ReactNode }) {
+  const services = useServices();
+  const { appearance } = useSettings();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = appearance === 'system' ? systemScheme : appearance;
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    connectQueryManagers(services);
+    void loadPersistedStores().then(() => setIsLoaded(true));
+  }, [services]);
+
+  useEffect(() => {
+    services.setNativeColorScheme(appearance === 'system' ? null : appearance);
+  }, [services, appearance]);
+
+  return (
+    <GestureHandlerRootView>
+      <I18nextProvider i18n={i18n}>
+        <QueryClientProvider client={getQueryClient(services)}>
+          <ColorSchemeContext value={colorScheme}>
+            <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+            {isLoaded && children}
+          </ColorSchemeContext>
+        </QueryClientProvider>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+}

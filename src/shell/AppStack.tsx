@@ -1,0 +1,43 @@
+import { useSegments, type NativeStackNavigationOptions } from 'expo-router';
+
+import { useServices } from '@/platform/services';
+import { FULL_SHEET, HALF_DETENT, HALF_SHEET, MODAL } from '@/ui/presentation';
+import { RouteFrame } from '@/ui/RouteFrame';
+import { usePalette } from '@/ui/theme';
+
+const OVERLAY_ROUTES: Record<string, NativeStackNavigationOptions> = {
+  spot: HALF_SHEET,
+  'buoy/[id]': HALF_SHEET,
+  'report/[id]': HALF_SHEET,
+  'report/new': MODAL,
+  'near-you': FULL_SHEET,
+  logbook: FULL_SHEET,
+  search: MODAL,
+  'share/[subject]': MODAL,
+  settings: MODAL,
+  'about/[page]': MODAL,
+  '+not-found': HALF_SHEET,
+};
+
+/** A list stays open under the detail that it opened, and must not hide the map behind it. */
+const LOWERED_SHEET = { ...HALF_SHEET, sheetAllowedDetents: [HALF_DETENT] };
+
+export function AppStack() {
+  const { Stack } = useServices();
+  const { sheet } = usePalette();
+  const focusedRouteName = useSegments().join('/');
+  const isDetailFocused = OVERLAY_ROUTES[focusedRouteName] === HALF_SHEET;
+
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: sheet } }}
+      screenLayout={({ options, children }) => <RouteFrame options={options}>{children}</RouteFrame>}
+    >
+      <Stack.Screen name="index" />
+      {Object.entries(OVERLAY_ROUTES).map(([name, options]) => {
+        const isLowered = isDetailFocused && name !== focusedRouteName && options !== MODAL;
+        return <Stack.Screen key={name} name={name} options={isLowered ? LOWERED_SHEET : options} />;
+      })}
+    </Stack>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useIsLargeText } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
+  title: string;
+  subtitle?: string;
+  /** What a screen reader says; by default the title and subtitle. */
+  label?: string;
+  leading?: ReactNode;
+  /** A row with `onPress` shows a chevron by default. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({ title, subtitle, label, leading, trailing, onPress, ...props }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const spokenLabel = label ?? (subtitle ? `${title}, ${subtitle}` : title);
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="headline" numberOfLines={isLargeText ? undefined : 2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+        {isLargeText && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
+      </View>
+      {!isLargeText && trailing}
+      {!trailing && onPress && <Icon name="chevron" size={18} color="secondaryText" />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible aria-label={spokenLabel} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable label={spokenLabel} onPress={onPress} style={styles.row} {...props}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  texts: { flex: 1 },
+  stackedTrailing: { alignSelf: 'flex-start', marginTop: 6 },
+});

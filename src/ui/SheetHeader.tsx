@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import type { Palette } from './palette';
+import { IsFormSheetContext } from './RouteFrame';
+import { Skeleton } from './Skeleton';
+import { Text } from './Text';
+import { createThemedStyles, SCREEN_MARGIN } from './theme';
+
+export interface SheetHeaderProps {
+  /** Null while the title is loading. */
+  title: string | null;
+  subtitle?: string;
+  subtitleColor?: keyof Palette;
+  /** IconButtons before the close button. */
+  actions?: ReactNode;
+}
+
+export function SheetHeader({ title, subtitle, subtitleColor = 'secondaryText', actions }: SheetHeaderProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isFormSheet = use(IsFormSheetContext);
+  const insets = useSafeAreaInsets();
+  // iOS draws the grabber and keeps a modal below the status bar; Android does neither.
+  const isIos = Platform.OS === 'ios';
+  const marginTop = isFormSheet || isIos ? 0 : insets.top;
+
+  return (
+    <View collapsable={false} style={[styles.header, { marginTop }]}>
+      {isFormSheet && !isIos && <View style={styles.grabberRow}><View style={styles.grabber} /></View>}
+      <View style={styles.titles}>
+        {title === null ? (
+          <Skeleton width={150} height={25} />
+        ) : (
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="caption" color={subtitleColor} maxScale={1.5}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.actions}>
+        {actions}
+        <IconButton icon="close" label={t('common.close')} onPress={() => router.back()} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) =>
+  StyleSheet.create({
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      columnGap: 10,
+      paddingHorizontal: SCREEN_MARGIN,
+      paddingTop: 18,
+      paddingBottom: 12,
+    },
+    grabberRow: { position: 'absolute', top: 6, left: 0, right: 0, alignItems: 'center' },
+    grabber: {
+      width: 36,
+      height: 5,
+      borderRadius: 3,
+      backgroundColor: palette.secondaryText,
+      opacity: 0.4,
+    },
+    titles: { flex: 1, paddingLeft: 4 },
+    actions: { flexDirection: 'row', gap: 8 },
+  }),
+);

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { CARD_GAP, useIsLargeText } from './theme';
+import { Touchable } from './Touchable';
+import { ValueText } from './ValueText';
+
+interface StatTileProps {
+  title: string;
+  quantity: { value: string; unit: string; spoken: string };
+  /** The line under the value: a string, or nested Text elements. */
+  detail?: ReactNode;
+  /** What a screen reader says for `detail`. */
+  spokenDetail?: string;
+  detailIcon?: ReactNode;
+  onPress?: () => void;
+}
+
+export function StatTile({ title, quantity, detail, spokenDetail, detailIcon, onPress }: StatTileProps) {
+  const label = [title, quantity.spoken, spokenDetail].filter(Boolean).join(', ');
+  const card = (
+    <Card style={styles.card}>
+      <Text variant="label" color="secondaryText">
+        {title}
+      </Text>
+      <ValueText quantity={quantity} />
+      {detail !== undefined && (
+        <View style={styles.detail}>
+          {detailIcon}
+          <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.detailText}>
+            {detail}
+          </Text>
+          {onPress && <Icon name="chevron" size={14} color="secondaryText" />}
+        </View>
+      )}
+    </Card>
+  );
+  const style = !useIsLargeText() && styles.column;
+
+  return onPress ? (
+    <Touchable label={label} onPress={onPress} style={style}>
+      {card}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={style}>
+      {card}
+    </View>
+  );
+}
+
+/** Lays tiles side by side in equal widths, or stacks them when text is large. */
+export function TileRow({ children }: { children: ReactNode }) {
+  return <View style={[styles.tiles, !useIsLargeText() && styles.row]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: CARD_GAP },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  card: { flexGrow: 1, paddingVertical: 10 },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  detailText: { flexShrink: 1 },
+});
