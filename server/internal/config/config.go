@@ -1,12 +1,7 @@
 // Package config reads each process's settings from environment variables.
 package config
 
-import (
-	"fmt"
-	"log/slog"
-
-	"github.com/caarlos0/env/v11"
-)
+import "log/slog"
 
 // Logging holds the settings that every process reads before it starts.
 type Logging struct {
@@ -15,8 +10,8 @@ type Logging struct {
 
 // Shared holds the settings that the API and the worker have in common.
 type Shared struct {
-	DatabaseURL   string `env:"DATABASE_URL,notEmpty"`
-	GridDirectory string `env:"GRID_DIRECTORY,notEmpty"`
+	DatabaseURL   string `env:"DATABASE_URL" validate:"required"`
+	GridDirectory string `env:"GRID_DIRECTORY" validate:"required"`
 	// MetricsListenAddress is empty when metrics are not served.
 	MetricsListenAddress string `env:"METRICS_LISTEN_ADDRESS"`
 }
@@ -25,16 +20,16 @@ type Shared struct {
 type API struct {
 	Shared
 	HTTPListenAddress    string   `env:"HTTP_LISTEN_ADDRESS" envDefault:":8080"`
-	TrustedProxies       []string `env:"TRUSTED_PROXIES"`
-	ReportRateLimitPerIP int      `env:"REPORT_RATE_LIMIT_PER_IP" envDefault:"120"`
+	TrustedProxies       []string `env:"TRUSTED_PROXIES" validate:"dive,cidr|ip"`
+	ReportRateLimitPerIP int      `env:"REPORT_RATE_LIMIT_PER_IP" envDefault:"120" validate:"min=1"`
 }
 
 // Worker holds the settings of cmd/worker.
 type Worker struct {
 	Shared
-	NOMADSBaseURL        string `env:"NOMADS_BASE_URL" envDefault:"https://nomads.ncep.noaa.gov/pub/data/nccf/com/gfs/prod"`
-	NDBCBaseURL          string `env:"NDBC_BASE_URL" envDefault:"https://www.ndbc.noaa.gov"`
-	ForecastHorizonHours int    `env:"FORECAST_HORIZON_HOURS" envDefault:"120"`
+	NOMADSBaseURL        string `env:"NOMADS_BASE_URL" envDefault:"https://nomads.ncep.noaa.gov/pub/data/nccf/com/gfs/prod" validate:"http_url"`
+	NDBCBaseURL          string `env:"NDBC_BASE_URL" envDefault:"https://www.ndbc.noaa.gov" validate:"http_url"`
+	ForecastHorizonHours int    `env:"FORECAST_HORIZON_HOURS" envDefault:"120" validate:"min=0,max=120"`
 }
 
 // LoadAPI parses environment, which has the form of os.Environ. The last entry of a name wins.
@@ -50,12 +45,4 @@ func LoadWorker(environment []string) (Worker, error) {
 // LoadLogging parses environment as LoadAPI does.
 func LoadLogging(environment []string) (Logging, error) {
 	return parseEnvironment[Logging](environment)
-}
-
-func parseEnvironment[Settings any](environment []string) (Settings, error) {
-	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: env.ToMap(environment)})
-	if err != nil {
-		return settings, fmt.Errorf("read configuration: %w", err)
-	}
-	return settings, nil
 }

@@ -12,6 +12,9 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
+// statusClientClosedRequest is nginx's convention. It keeps a client's disconnection out of the 5xx count.
+const statusClientClosedRequest = 499
+
 // invalidFieldError is a 400 invalid_request. Its reason completes a sentence that starts with the
 // field's name, and never holds the field's value.
 type invalidFieldError struct {
@@ -26,14 +29,18 @@ func (e invalidFieldError) Error() string {
 // respondWithError ends the request with the problem that err maps to. An error that is not in
 // problemTable is logged, so its text must not hold a position or a secret.
 func respondWithError(c *gin.Context, err error) {
+	// Any error can end with the next ingest or report, so no cache may keep one.
+	c.Header("Cache-Control", cacheNever)
+	if errors.Is(err, context.Canceled) {
+		c.AbortWithStatus(statusClientClosedRequest)
+		return
+	}
 	problem, isExpected := mapErrorToProblem(err)
 	if !isExpected {
 		_ = c.Error(err)
 	}
 	problem.Title = http.StatusText(problem.Status)
 	c.Header("Content-Type", "application/problem+json")
-	// Every error can end with the next ingest or report, so no cache may keep one.
-	c.Header("Cache-Control", cacheNever)
 	c.AbortWithStatusJSON(problem.Status, problem)
 }
 

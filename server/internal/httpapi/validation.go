@@ -53,6 +53,10 @@ func newRequestValidator() (requestValidator, error) {
 }
 
 func (v requestValidator) validateRequest(c *gin.Context) {
+	if c.Request.ContentLength > maxBodyBytes {
+		respondWithError(c, errBodyTooLarge)
+		return
+	}
 	rules := v[routeKey{c.Request.Method, c.FullPath()}]
 	for _, parameter := range rules.parameters {
 		if err := validateParameter(c, parameter); err != nil {
