@@ -22,6 +22,8 @@ import (
 	"offing/server/internal/wavemodel"
 )
 
+const modelName = "NOAA GFS-Wave"
+
 // Options is what an API takes from its process rather than from the environment.
 type Options struct {
 	Logger *slog.Logger
@@ -69,11 +71,12 @@ func (a *API) buildDependencies() httpapi.Dependencies {
 		MetricsRegisterer:  a.registry,
 		Now:                a.options.Now,
 		TrustedProxies:     a.settings.TrustedProxies,
+		Model:              a.model,
+		ModelName:          cmp.Or(a.options.SimulatedModelName, modelName),
+		IsModelSimulated:   a.options.SimulatedModelName != "",
+		Buoys:              buoys,
 		Reports:            report.NewService(a.pool, weather, a.options.Now),
 		ReportAddressLimit: report.NewAddressLimit(a.settings.ReportRateLimitPerIP),
-		Model:              a.model,
-		ModelName:          cmp.Or(a.options.SimulatedModelName, "NOAA GFS-Wave"),
-		IsModelSimulated:   a.options.SimulatedModelName != "",
 	}
 }
 

@@ -1,7 +1,10 @@
 // Package config reads each process's settings from environment variables.
 package config
 
-import "log/slog"
+import (
+	"log/slog"
+	"time"
+)
 
 // Logging holds the settings that every process reads before it starts.
 type Logging struct {
@@ -29,7 +32,13 @@ type Worker struct {
 	Shared
 	NOMADSBaseURL        string `env:"NOMADS_BASE_URL" envDefault:"https://nomads.ncep.noaa.gov/pub/data/nccf/com/gfs/prod" validate:"http_url"`
 	NDBCBaseURL          string `env:"NDBC_BASE_URL" envDefault:"https://www.ndbc.noaa.gov" validate:"http_url"`
-	ForecastHorizonHours int    `env:"FORECAST_HORIZON_HOURS" envDefault:"120" validate:"min=0,max=120"`
+	ForecastHorizonHours int    `env:"FORECAST_HORIZON_HOURS" envDefault:"120"`
+
+	// The zero value of each of these selects the default of package nomads.
+	NOMADSWavePathTemplate       string        `env:"NOMADS_WAVE_PATH_TEMPLATE"`
+	NOMADSAtmospherePathTemplate string        `env:"NOMADS_ATMOSPHERE_PATH_TEMPLATE"`
+	NOMADSRequestInterval        time.Duration `env:"NOMADS_REQUEST_INTERVAL" validate:"min=0"`
+	NOMADSStallTimeout           time.Duration `env:"NOMADS_STALL_TIMEOUT" validate:"min=0"`
 }
 
 // LoadAPI parses environment, which has the form of os.Environ. The last entry of a name wins.

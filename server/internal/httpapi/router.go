@@ -37,6 +37,8 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 	)
 	router.NoRoute(func(c *gin.Context) { respondWithError(c, errRouteNotFound) })
 	router.NoMethod(func(c *gin.Context) { respondWithError(c, errMethodNotAllowed) })
-	RegisterHandlersWithOptions(router, newServer(dependencies), GinServerOptions{ErrorHandler: respondWithBindingError})
+	server := &Server{Dependencies: dependencies}
+	server.registerDataAgeMetrics()
+	RegisterHandlersWithOptions(router, server, GinServerOptions{ErrorHandler: respondWithBindingError})
 	return router, nil
 }

@@ -15,33 +15,26 @@ import (
 
 // Dependencies is everything that the handlers and the middleware use.
 type Dependencies struct {
-	// MetricsRegisterer may be nil.
-	MetricsRegisterer prometheus.Registerer
-
 	Logger *slog.Logger
 	Now    func() time.Time
+	// MetricsRegisterer may be nil.
+	MetricsRegisterer prometheus.Registerer
 	// TrustedProxies lists the CIDRs whose X-Forwarded-For header counts.
 	TrustedProxies []string
-	Buoys          *buoy.Store
-
-	Reports            *report.Service
-	ReportAddressLimit *report.AddressLimit
 
 	Model *wavemodel.Store
 	// ModelName and IsModelSimulated label the data in /grid.
 	ModelName        string
 	IsModelSimulated bool
+
+	Buoys *buoy.Store
+
+	Reports            *report.Service
+	ReportAddressLimit *report.AddressLimit
 }
 
 // Server implements the generated ServerInterface.
 type Server struct {
 	Dependencies
-	ServerInterface
 	buoyListCache buoyListCache
-}
-
-func newServer(dependencies Dependencies) *Server {
-	return &Server{
-		Dependencies: dependencies,
-	}
 }

@@ -6,10 +6,28 @@ import (
 
 	"offing/server/internal/buoy"
 	"offing/server/internal/ndbc"
+	"offing/server/internal/nomads"
 	"offing/server/internal/report"
+	"offing/server/internal/waveingest"
 )
 
-func (w *Worker) buildJobs() []*job {
+func (w *Worker) buildJobs() ([]*job, error) {
+	ingester, err := waveingest.New(waveingest.Options{
+		GridDirectory: w.settings.GridDirectory,
+		HorizonHours:  w.settings.ForecastHorizonHours,
+		Now:           w.options.Now,
+		Logger:        w.options.Logger,
+		NOMADS: nomads.Options{
+			BaseURL:                w.settings.NOMADSBaseURL,
+			WavePathTemplate:       w.settings.NOMADSWavePathTemplate,
+			AtmospherePathTemplate: w.settings.NOMADSAtmospherePathTemplate,
+			RequestInterval:        w.settings.NOMADSRequestInterval,
+			StallTimeout:           w.settings.NOMADSStallTimeout,
+		},
+	})
+	if err != nil {
+		return nil, err
+	}
 	buoys := buoy.NewStore(w.pool, w.options.Now)
 	poller := buoy.NewPoller(ndbc.NewClient(w.settings.NDBCBaseURL), buoys, w.options.Logger)
 
@@ -18,6 +36,7 @@ func (w *Worker) buildJobs() []*job {
 		schedule: "@hourly",
 		timeout:  5 * time.Minute,
 		run: func(ctx context.Context) error {
+			// The model job may have published a step since the store last polled.
 			if err := w.model.Refresh(); err != nil {
 				return err
 			}
@@ -25,6 +44,7 @@ func (w *Worker) buildJobs() []*job {
 		},
 	}
 	return []*job{
+		{name: "model", schedule: "*/5 * * * *", timeout: time.Hour, run: ingester.Run, dependent: estimatesJob},
 		{name: "buoys", schedule: "*/10 * * * *", timeout: 9 * time.Minute, run: poller.Poll, dependent: estimatesJob},
 		estimatesJob,
 		{
@@ -33,5 +53,5 @@ func (w *Worker) buildJobs() []*job {
 			timeout:  time.Minute,
 			run:      func(ctx context.Context) error { return report.DeleteExpired(ctx, w.pool, w.options.Now()) },
 		},
-	}
+	}, nil
 }

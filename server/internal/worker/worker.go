@@ -45,7 +45,11 @@ func Open(ctx context.Context, settings config.Worker, options Options) (*Worker
 		return nil, err
 	}
 	worker := &Worker{settings: settings, options: options, pool: pool, model: model, registry: metrics.NewRegistry()}
-	if worker.scheduler, err = newScheduler(worker.buildJobs(), worker.registry, options.Logger); err != nil {
+	jobs, err := worker.buildJobs()
+	if err == nil {
+		worker.scheduler, err = newScheduler(jobs, worker.registry, options.Logger)
+	}
+	if err != nil {
 		worker.Close()
 		return nil, err
 	}
