@@ -1,0 +1,53 @@
+import type { CustomLayerInterface } from 'maplibre-gl';
+
+import { palettes, type ColorScheme } from '@/ui/palette';
+
+import { ATMOSPHERE_GLSL, setAtmosphereUniforms } from '../globe/atmosphere';
+import type { Projection } from '../globe/projection';
+import { PROJECTION_GLSL, setProjectionUniforms } from '../globe/projectionShader';
+import {
+  createProgram,
+  setColorUniform,
+  VIEWPORT_VERTEX_SHADER,
+  type Program,
+} from '../webgl/program';
+
+const FRAGMENT_SHADER = `
+${PROJECTION_GLSL}
+${ATMOSPHERE_GLSL}
+uniform vec3 u_landColor;
+in vec2 v_position;
+out vec4 fragmentColor;
+
+void main() {
+  fragmentColor = vec4(applyHaze(u_landColor, v_position * u_viewportSize), 1.0);
+}
+`;
+
+/**
+ * Returns a layer that clears what is drawn so far and paints the rest in the land colour.
+ *
+ * The basemap's land polygons include estuaries, and a fill layer cannot erase. Drawing the land,
+ * inverting, drawing the estuaries and inverting again leaves them transparent, like the sea.
+ */
+export function createInversionLayer(
+  id: string,
+  getState: () => { projection: Projection; colorScheme: ColorScheme },
+): CustomLayerInterface {
+  let program: Program | undefined;
+  return {
+    id,
+    type: 'custom',
+    render(gl) {
+      const { projection, colorScheme } = getState();
+      program ??= createProgram(gl, VIEWPORT_VERTEX_SHADER, FRAGMENT_SHADER);
+      gl.useProgram(program.handle);
+      setProjectionUniforms(program, projection);
+      setAtmosphereUniforms(program, colorScheme);
+      setColorUniform(program, 'u_landColor', palettes[colorScheme].mapLand);
+      gl.disable(gl.DEPTH_TEST);
+      gl.blendFunc(gl.ONE_MINUS_DST_ALPHA, gl.ZERO);
+      gl.drawArrays(gl.TRIANGLES, 0, 3);
+    },
+  };
+}
