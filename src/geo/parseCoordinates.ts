@@ -21,6 +21,25 @@ const TOKEN = /[+-]?(?:\d+(?:\.\d*)?|\.\d+)[°'"]?|[a-z]+|\S/g;
 /** One angle's tokens, joined by single spaces. */
 const ANGLE = /^(?:([nsew]) )?([+-]?)([\d.]+)°?(?: ([\d.]+)'?(?: ([\d.]+)"?)?)?(?: ([nsew]))?$/;
 
+/** Applied in order, they reduce the usual spellings to the symbols that ANGLE knows. */
+const REWRITES: [pattern: RegExp, replacement: string][] = [
+  [/[\u2010-\u2015\u2212]/g, '-'],
+  [/[º˚]|deg(?:rees)?/g, '°'],
+  [/[′’‘´]/g, "'"],
+  [/[″”“]|''/g, '"'],
+  [/\s+([°'"])/g, '$1'],
+  [/([+-])\s+/g, '$1'],
+  [/[;/]/g, ' , '],
+  [/\b(?:(n)orth|(s)outh|(e)ast|(w)est)\b/g, '$1$2$3$4'],
+  // "lon: 2, lat: 1" is put in the usual order before the labels go.
+  [/^\W*((?:lon|lng).*?)[,\s]+(lat.*)$/, '$2 , $1'],
+  [/\b(?:geo|lat(?:itude)?|lng|lon(?:g|gitude)?)\b\s*[:=]?|[()[\]]/g, ' '],
+  // 36d57m00s, 36:57:00 and the mariners' 36-57.0N.
+  [/(\d)d\s*([\d.]+)m\s*([\d.]+)s/g, '$1 $2 $3 '],
+  [/(\d):(?=\d)/g, '$1 '],
+  [/(\d)-(?=[\d.-]+\s*[nsew])/g, '$1 '],
+];
+
 /**
  * Reads a latitude and longitude in decimal degrees or degrees, minutes and seconds, with signs or
  * N, S, E and W. Returns null when the text is not a pair of angles, as with a name or a buoy id.
@@ -37,18 +56,10 @@ export function parseCoordinates(text: string): ParsedCoordinates | null {
 }
 
 function normalizeSymbols(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/\b(?:geo|lat(?:itude)?|lng|lon(?:g|gitude)?)\b\s*[:=]?|[()[\]]/g, ' ')
-    .replace(/\b(north|south|east|west)\b/g, (word) => word.charAt(0))
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[º˚]|deg(?:rees)?/g, '°')
-    .replace(/[′’‘´]/g, "'")
-    .replace(/[″”“]|''/g, '"')
-    .replace(/\s+([°'"])/g, '$1')
-    .replace(/([+-])\s+/g, '$1')
-    .replace(/(\d):(?=\d)/g, '$1 ')
-    .replace(/[;/]/g, ' , ');
+  return REWRITES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.toLowerCase(),
+  );
 }
 
 /** Tries every split of the tokens into two angles. Of several, the one with equal halves wins. */
