@@ -5,6 +5,7 @@ import { postToApp } from './bridge';
 import { moveCamera, revealPoint } from './camera';
 import { getVisibleBounds } from './globe/bounds';
 import { MapView } from './MapView';
+import { renderSnapshot } from './snapshot';
 import { listenToTaps } from './taps';
 import { sampleFields } from './textures/sampleFields';
 import { TextureDecoder } from './textures/TextureDecoder';
@@ -46,8 +47,10 @@ export class MapPage {
     const { requestId } = request;
     try {
       const fields = await this.decoder.waitForFields();
-      if (request.name === 'snapshot') throw new Error('Snapshots are not implemented.');
-      const output = fields && sampleFields(fields, request.input);
+      const output =
+        request.name === 'snapshot'
+          ? await renderSnapshot(request.input, this.scene, fields)
+          : fields && sampleFields(fields, request.input);
       postToApp({ type: 'reply', requestId, output });
     } catch (error) {
       postToApp({ type: 'replyError', requestId, message: String(error) });

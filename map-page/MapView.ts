@@ -4,6 +4,7 @@ import { Basemap } from './basemap/Basemap';
 import type { Projection } from './globe/projection';
 import type { ModelFields } from './textures/field';
 import { WaveLayer } from './waves/WaveLayer';
+import { WindLayer } from './wind/WindLayer';
 
 /** Just under one step of timeline playback. */
 const FADE_DURATION_MS = 300;
@@ -25,6 +26,7 @@ interface MapViewOptions {
 export class MapView {
   readonly basemap: Basemap;
   private readonly waves: WaveLayer;
+  private readonly wind: WindLayer;
   private scene: MapScene;
   private projection: Projection;
   private fields: ModelFields | null = null;
@@ -37,11 +39,16 @@ export class MapView {
     const { container, camera, scene, pixelRatio } = options;
     this.scene = scene;
     this.waves = new WaveLayer(Math.min(pixelRatio, MAX_WAVE_PIXEL_RATIO));
+    this.wind = new WindLayer(pixelRatio);
     container.className = 'map-view';
-    container.append(this.waves.canvas);
+    container.append(this.waves.canvas, this.wind.canvas);
     this.basemap = new Basemap(container, camera, scene, pixelRatio);
     this.projection = this.basemap.getProjection();
     this.basemap.map.on('render', () => this.followCamera());
+    this.basemap.map.on('moveend', () => {
+      this.wind.invalidateArrows();
+      this.requestFrame();
+    });
     this.requestFrame();
   }
 
@@ -49,6 +56,7 @@ export class MapView {
     this.needsWaveDraw ||= scene.colorScheme !== this.scene.colorScheme;
     this.scene = scene;
     this.basemap.setScene(scene);
+    this.cancelFrame();
     this.requestFrame();
   }
 
@@ -57,10 +65,22 @@ export class MapView {
     this.requestFrame();
   }
 
+  /** Draws the view onto `context`. WebGL keeps a frame only until the task ends, so it redraws. */
+  copyTo(context: CanvasRenderingContext2D): void {
+    const { map } = this.basemap;
+    map.redraw();
+    this.needsWaveDraw = true;
+    this.drawFrame();
+    for (const canvas of [this.waves.canvas, this.wind.canvas, map.getCanvas()]) {
+      context.drawImage(canvas, 0, 0, context.canvas.width, context.canvas.height);
+    }
+  }
+
   destroy(): void {
-    this.cancelFrame();
     this.basemap.map.remove();
+    this.cancelFrame();
     this.waves.destroy();
+    this.wind.destroy();
     this.options.container.remove();
   }
 
@@ -92,9 +112,10 @@ export class MapView {
     const fadeProgress = this.getFadeProgress(time);
     if (this.needsWaveDraw) this.waves.draw(this.projection, this.scene.colorScheme, fadeProgress);
     this.needsWaveDraw = fadeProgress < 1;
+    this.wind.draw(this.scene.windMode, this.fields, this.projection, time);
 
     if (hasNewFields && this.fields) this.options.onFieldsDrawn?.(this.fields.id);
-    if (this.needsWaveDraw) this.requestFrame();
+    if (this.needsWaveDraw || this.wind.isAnimated) this.requestFrame();
   }
 
   private showNextFields(time: number): void {

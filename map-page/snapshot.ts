@@ -1,0 +1,62 @@
+import type { Map as MapLibreMap } from 'maplibre-gl';
+
+import type { MapScene, SnapshotRequest } from '@/map/messages';
+
+import { moveCamera } from './camera';
+import { MapView } from './MapView';
+import type { ModelFields } from './textures/field';
+
+const JPEG_QUALITY = 0.92;
+const LOAD_TIMEOUT_MS = 20_000;
+
+/** Renders a second, hidden map and returns it as a JPEG data URL. */
+export async function renderSnapshot(
+  request: SnapshotRequest,
+  visibleScene: MapScene,
+  fields: ModelFields | null,
+): Promise<string> {
+  const { camera, width, height, pixelRatio, bottomInset, marker } = request;
+  const scene: MapScene = {
+    ...visibleScene,
+    isMotionReduced: true,
+    isPaused: true,
+    insets: { top: 0, bottom: bottomInset },
+    windMode: 'particles',
+    reports: [],
+    selection: marker && { kind: 'spot', point: marker, modelPoint: null },
+  };
+  const container = document.body.appendChild(document.createElement('div'));
+  container.style.cssText = `width: ${width}px; height: ${height}px; visibility: hidden`;
+
+  let view: MapView | undefined;
+  try {
+    view = new MapView({ container, camera, scene, pixelRatio });
+    const { basemap } = view;
+    // The camera's offset depends on the projection, which the style sets.
+    basemap.map.once('style.load', () => moveCamera(basemap, scene, camera, camera.zoom));
+    await waitUntilIdle(basemap.map);
+    view.setFields(fields);
+
+    const canvas = document.createElement('canvas');
+    canvas.width = Math.round(width * pixelRatio);
+    canvas.height = Math.round(height * pixelRatio);
+    view.copyTo(canvas.getContext('2d')!);
+    return canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+  } finally {
+    view?.destroy();
+    container.remove();
+  }
+}
+
+/** Rejects when a tile fails, since the image would show sea in place of its land. */
+function waitUntilIdle(map: MapLibreMap): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () => reject(new Error(`The snapshot map did not load in ${LOAD_TIMEOUT_MS} ms.`)),
+      LOAD_TIMEOUT_MS,
+    );
+    map.once('remove', () => clearTimeout(timeoutId));
+    map.once('error', ({ error }) => reject(error));
+    map.once('idle', resolve);
+  });
+}
