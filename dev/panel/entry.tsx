@@ -39,7 +39,15 @@ function ServerClock() {
   );
 }
 
-function Choice({ label, isSelected, onSelect }: { label: string; isSelected: boolean; onSelect: () => void }) {
+function Choice({
+  label,
+  isSelected,
+  onSelect,
+}: {
+  label: string;
+  isSelected: boolean;
+  onSelect: () => void;
+}) {
   return (
     <button aria-pressed={isSelected} onClick={onSelect}>
       {label}
@@ -65,13 +73,26 @@ function Panel() {
       </fieldset>
       <fieldset>
         <legend>Network</legend>
-        <Choice label="online" isSelected={isOnline} onSelect={() => updateControls({ isOnline: true })} />
-        <Choice label="offline" isSelected={!isOnline} onSelect={() => updateControls({ isOnline: false })} />
+        <Choice
+          label="online"
+          isSelected={isOnline}
+          onSelect={() => updateControls({ isOnline: true })}
+        />
+        <Choice
+          label="offline"
+          isSelected={!isOnline}
+          onSelect={() => updateControls({ isOnline: false })}
+        />
       </fieldset>
       <fieldset>
         <legend>Text size</legend>
         {FONT_SCALES.map((scale) => (
-          <Choice key={scale} label={`${scale * 100}%`} isSelected={scale === fontScale} onSelect={() => updateControls({ fontScale: scale })} />
+          <Choice
+            key={scale}
+            label={`${scale * 100}%`}
+            isSelected={scale === fontScale}
+            onSelect={() => updateControls({ fontScale: scale })}
+          />
         ))}
       </fieldset>
       <ServerClock />

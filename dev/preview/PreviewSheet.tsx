@@ -42,7 +42,12 @@ export function PreviewSheet({ options, isFocused, onDetentChange, children }: P
       }}
     >
       <View style={[styles.content, options.contentStyle]}>{children}</View>
-      <Pressable role="button" aria-label="Resize sheet" style={styles.grabber} onPress={() => selectDetent(detentIndex === 0 ? lastIndex : 0)} />
+      <Pressable
+        role="button"
+        aria-label="Resize sheet"
+        style={styles.grabber}
+        onPress={() => selectDetent(detentIndex === 0 ? lastIndex : 0)}
+      />
     </div>
   );
 }

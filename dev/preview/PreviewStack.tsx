@@ -20,8 +20,13 @@ const TALL_PHONE_MIN_HEIGHT = 750;
 const TALL_PHONE_INSETS = { top: 54, bottom: 28, left: 0, right: 0 };
 const SHORT_PHONE_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 
-function StackContent({ state, descriptors, emitter }: NavigatorContentProps<NativeStackNavigationOptions, StackEvents>) {
-  const insets = useWindowDimensions().height >= TALL_PHONE_MIN_HEIGHT ? TALL_PHONE_INSETS : SHORT_PHONE_INSETS;
+function StackContent({
+  state,
+  descriptors,
+  emitter,
+}: NavigatorContentProps<NativeStackNavigationOptions, StackEvents>) {
+  const insets =
+    useWindowDimensions().height >= TALL_PHONE_MIN_HEIGHT ? TALL_PHONE_INSETS : SHORT_PHONE_INSETS;
 
   return (
     <SafeAreaInsetsContext value={insets}>
@@ -35,7 +40,12 @@ function StackContent({ state, descriptors, emitter }: NavigatorContentProps<Nat
           if (options.presentation !== 'formSheet') {
             const isModal = options.presentation === 'modal';
             return (
-              <View key={key} role={isModal ? 'dialog' : undefined} aria-hidden={isModal && !isFocused} style={[StyleSheet.absoluteFill, options.contentStyle]}>
+              <View
+                key={key}
+                role={isModal ? 'dialog' : undefined}
+                aria-hidden={isModal && !isFocused}
+                style={[StyleSheet.absoluteFill, options.contentStyle]}
+              >
                 {descriptor.render()}
               </View>
             );
@@ -46,7 +56,11 @@ function StackContent({ state, descriptors, emitter }: NavigatorContentProps<Nat
               options={options}
               isFocused={isFocused}
               onDetentChange={(detentIndex) =>
-                emitter.emit({ type: 'sheetDetentChange', target: key, data: { index: detentIndex, stable: true } })
+                emitter.emit({
+                  type: 'sheetDetentChange',
+                  target: key,
+                  data: { index: detentIndex, stable: true },
+                })
               }
             >
               {descriptor.render()}
@@ -60,6 +74,9 @@ function StackContent({ state, descriptors, emitter }: NavigatorContentProps<Nat
 }
 
 /** The stock Stack shows a form sheet as a full page in a browser, which would hide the map. */
-export const PreviewStack = createStandardRouterNavigator(StackContent, StackRouter) as StackNavigator;
+export const PreviewStack = createStandardRouterNavigator(
+  StackContent,
+  StackRouter,
+) as StackNavigator;
 
 const styles = StyleSheet.create({ stack: { flex: 1, overflow: 'hidden' } });

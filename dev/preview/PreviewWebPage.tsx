@@ -20,5 +20,12 @@ export function PreviewWebPage({ ref, html, onMessage }: WebPageProps) {
     return () => window.removeEventListener('message', listener);
   }, []);
 
-  return <iframe ref={frameRef} title="Map page" srcDoc={html.replace('<head>', `<head>${BRIDGE_SCRIPT}`)} style={{ flex: 1, border: 0 }} />;
+  return (
+    <iframe
+      ref={frameRef}
+      title="Map page"
+      srcDoc={html.replace('<head>', `<head>${BRIDGE_SCRIPT}`)}
+      style={{ flex: 1, border: 0 }}
+    />
+  );
 }

@@ -25,7 +25,12 @@ export function SystemBars() {
 
 const styles = StyleSheet.create({
   bars: { ...StyleSheet.absoluteFill, justifyContent: 'space-between', pointerEvents: 'none' },
-  statusBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 40 },
+  statusBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 40,
+  },
   battery: { width: 24, height: 12, borderRadius: 4 },
   homeIndicator: { alignSelf: 'center', width: 134, height: 5, marginBottom: 8, borderRadius: 3 },
 });

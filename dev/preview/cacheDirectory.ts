@@ -13,7 +13,9 @@ export function openPreviewCacheDirectory(directoryName: string): FileDirectory 
 
     async writeText(name, text) {
       const entry: FileEntry = { name, byteCount: text.length, modifiedAt: Date.now() };
-      await (await opening).put(getUrl(name), new Response(text, { headers: { entry: JSON.stringify(entry) } }));
+      await (
+        await opening
+      ).put(getUrl(name), new Response(text, { headers: { entry: JSON.stringify(entry) } }));
     },
 
     async remove(name) {
@@ -22,7 +24,9 @@ export function openPreviewCacheDirectory(directoryName: string): FileDirectory 
 
     async list() {
       const responses = await (await opening).matchAll();
-      return responses.map((response) => JSON.parse(response.headers.get('entry') ?? '') as FileEntry);
+      return responses.map(
+        (response) => JSON.parse(response.headers.get('entry') ?? '') as FileEntry,
+      );
     },
   };
 }

@@ -9,7 +9,11 @@ export interface SimulatedLocation {
 }
 
 const BEACH_FIX = { lat: 36.951837, lon: -122.026419, accuracyMeters: 8, isMocked: false };
-const BEACH: SimulatedLocation = { areServicesEnabled: true, permission: 'precise', fix: BEACH_FIX };
+const BEACH: SimulatedLocation = {
+  areServicesEnabled: true,
+  permission: 'precise',
+  fix: BEACH_FIX,
+};
 
 export const LOCATION_PRESETS = {
   beach: BEACH,

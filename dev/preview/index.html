@@ -6,11 +6,31 @@
     <title>Offing</title>
     <link rel="icon" href="data:," />
     <style>
-      html, body, #root { height: 100%; margin: 0; overflow: hidden; }
-      #root { display: flex; }
-      #root:empty::after { content: 'Bundling the app. The first time takes about a minute.'; margin: auto; font: 14px system-ui, sans-serif; }
-      * { scrollbar-width: none; }
-      @keyframes slide-in { from { transform: translateY(100%); } }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      #root:empty::after {
+        content: 'Bundling the app. The first time takes about a minute.';
+        margin: auto;
+        font:
+          14px system-ui,
+          sans-serif;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      @keyframes slide-in {
+        from {
+          transform: translateY(100%);
+        }
+      }
     </style>
   </head>
   <body>

@@ -7,7 +7,8 @@ const FIX_INTERVAL_MS = 400;
 export const previewLocationProvider: LocationProvider = {
   areServicesEnabled: async () => controls.location.areServicesEnabled,
 
-  getPermission: async () => (controls.hasPromptedForLocation ? controls.location.permission : 'undetermined'),
+  getPermission: async () =>
+    controls.hasPromptedForLocation ? controls.location.permission : 'undetermined',
 
   async requestPermission() {
     updateControls({ hasPromptedForLocation: true });

@@ -13,7 +13,12 @@ export const previewSharing: Sharing = {
   },
 
   async shareViewImage(view, { widthPixels, heightPixels }) {
-    const options = { format: 'png', result: 'data-uri', width: widthPixels, height: heightPixels } as const;
+    const options = {
+      format: 'png',
+      result: 'data-uri',
+      width: widthPixels,
+      height: heightPixels,
+    } as const;
     downloadFile('offing.png', await captureRef(view, options));
   },
 };

@@ -5,7 +5,9 @@ import { parseArgs } from 'node:util';
 /** The address at which a phone on the same network reaches this machine. */
 function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
-  return addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost';
+  return (
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost'
+  );
 }
 
 export function readRunnerConfig() {

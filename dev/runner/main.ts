@@ -14,7 +14,11 @@ const config = readRunnerConfig();
 const shutdown = new AbortController();
 
 /** Runs a long-lived process. When one ends, all the others are stopped. */
-async function runProcess(command: string, commandArguments: string[], options: { cwd?: string; env: NodeJS.ProcessEnv }) {
+async function runProcess(
+  command: string,
+  commandArguments: string[],
+  options: { cwd?: string; env: NodeJS.ProcessEnv },
+) {
   const { exitCode } = await execa(command, commandArguments, {
     ...options,
     stdio: 'inherit',

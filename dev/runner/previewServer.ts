@@ -19,7 +19,12 @@ export function getPreviewBundlePath(isRelease: boolean): string {
 }
 
 async function buildPanelScript(): Promise<string> {
-  const { outputFiles } = await build({ entryPoints: ['dev/panel/entry.tsx'], bundle: true, jsx: 'automatic', write: false });
+  const { outputFiles } = await build({
+    entryPoints: ['dev/panel/entry.tsx'],
+    bundle: true,
+    jsx: 'automatic',
+    write: false,
+  });
   return outputFiles.map((file) => file.text).join('');
 }
 
@@ -36,7 +41,8 @@ export async function startPreviewServer(config: RunnerConfig): Promise<Server> 
 
   function handleRequest(request: IncomingMessage, response: ServerResponse) {
     const url = request.url ?? '/';
-    const send = (type: string, body: string) => response.writeHead(200, { 'Content-Type': type }).end(body);
+    const send = (type: string, body: string) =>
+      response.writeHead(200, { 'Content-Type': type }).end(body);
 
     if (url.startsWith(`${API_PREFIX}/`)) {
       request.url = url.slice(API_PREFIX.length);

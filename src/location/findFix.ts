@@ -34,7 +34,10 @@ export async function waitForFix(
 }
 
 /** Asks for permission when needed, then waits for a fix. */
-export async function findFix(provider: LocationProvider, options?: FixOptions): Promise<FixResult> {
+export async function findFix(
+  provider: LocationProvider,
+  options?: FixOptions,
+): Promise<FixResult> {
   // With the services off iOS reports the permission as denied, so check them first.
   if (!(await provider.areServicesEnabled())) return { status: 'servicesOff' };
   const permission = await provider.requestPermission();

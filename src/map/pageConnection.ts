@@ -33,7 +33,11 @@ export function requestFromPage<Name extends keyof PageRequests>(
   const requestId = ++lastRequestId;
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
-      receiveReply({ type: 'replyError', requestId, message: `no reply in ${REPLY_TIMEOUT_MS} ms` });
+      receiveReply({
+        type: 'replyError',
+        requestId,
+        message: `no reply in ${REPLY_TIMEOUT_MS} ms`,
+      });
     }, REPLY_TIMEOUT_MS);
 
     replyListeners.set(requestId, (reply) => {

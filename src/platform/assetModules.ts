@@ -6,4 +6,10 @@ import mapPage from '@/assets/generated/map-page.html';
 
 import type { AssetName } from './assets';
 
-export const assetModules: Record<AssetName, number> = { basemap, mapPage, places, seaNames, tideStations };
+export const assetModules: Record<AssetName, number> = {
+  basemap,
+  mapPage,
+  places,
+  seaNames,
+  tideStations,
+};

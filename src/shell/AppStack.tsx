@@ -31,12 +31,16 @@ export function AppStack() {
   return (
     <Stack
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: sheet } }}
-      screenLayout={({ options, children }) => <RouteFrame options={options}>{children}</RouteFrame>}
+      screenLayout={({ options, children }) => (
+        <RouteFrame options={options}>{children}</RouteFrame>
+      )}
     >
       <Stack.Screen name="index" />
       {Object.entries(OVERLAY_ROUTES).map(([name, options]) => {
         const isLowered = isDetailFocused && name !== focusedRouteName && options !== MODAL;
-        return <Stack.Screen key={name} name={name} options={isLowered ? LOWERED_SHEET : options} />;
+        return (
+          <Stack.Screen key={name} name={name} options={isLowered ? LOWERED_SHEET : options} />
+        );
       })}
     </Stack>
   );

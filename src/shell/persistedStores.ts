@@ -1,10 +1,7 @@
 import { savedCameraStore } from '@/map/mapStore';
 import { settingsStore } from '@/settings/settingsStore';
 
-const PERSISTED_STORES = [
-  savedCameraStore,
-  settingsStore,
-];
+const PERSISTED_STORES = [savedCameraStore, settingsStore];
 
 /** A store that cannot be read runs on its defaults and leaves the stored document untouched. */
 export async function loadPersistedStores(): Promise<void> {

@@ -13,6 +13,7 @@ export function getTimelineTimes({ availableTimes, validTime }: Grid): string[] 
 /** The times that playback shows after `time`, in order. */
 export function getPlaybackTimes(times: readonly string[], time: string): string[] {
   return times.filter(
-    (candidate) => Date.parse(candidate) > Date.parse(time) && Date.parse(candidate) % PLAYBACK_STEP_MS === 0,
+    (candidate) =>
+      Date.parse(candidate) > Date.parse(time) && Date.parse(candidate) % PLAYBACK_STEP_MS === 0,
   );
 }

@@ -20,7 +20,16 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   maxTextScale?: number;
 }
 
-export function Button({ label, variant = 'primary', icon, isBusy = false, maxTextScale, style, onPress, ...props }: ButtonProps) {
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  maxTextScale,
+  style,
+  onPress,
+  ...props
+}: ButtonProps) {
   const palette = usePalette();
   const { background, foreground } = VARIANTS[variant];
   return (

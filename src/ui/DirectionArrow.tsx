@@ -13,11 +13,22 @@ interface DirectionArrowProps {
   color?: keyof Palette;
 }
 
-export function DirectionArrow({ fromDegrees, size = 15, color = 'secondaryText' }: DirectionArrowProps) {
+export function DirectionArrow({
+  fromDegrees,
+  size = 15,
+  color = 'secondaryText',
+}: DirectionArrowProps) {
   const fill = usePalette()[color];
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-12 -12 24 24">
-      <Path d={ARROW_PATH} fill={fill} stroke={fill} strokeWidth={1.5} strokeLinejoin="round" transform={`rotate(${fromDegrees + 180})`} />
+      <Path
+        d={ARROW_PATH}
+        fill={fill}
+        stroke={fill}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+        transform={`rotate(${fromDegrees + 180})`}
+      />
     </Svg>
   );
 }

@@ -17,7 +17,11 @@ export function IconBadge({ icon, color = 'accent', size = 34 }: IconBadgeProps)
   const backgroundColor = getTintColor(usePalette()[color]);
   return (
     <View style={[styles.badge, { width: size, height: size, backgroundColor }]}>
-      {typeof icon === 'string' ? <Icon name={icon} color={color} size={Math.round(size * 0.56)} /> : icon}
+      {typeof icon === 'string' ? (
+        <Icon name={icon} color={color} size={Math.round(size * 0.56)} />
+      ) : (
+        icon
+      )}
     </View>
   );
 }

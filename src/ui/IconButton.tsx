@@ -15,7 +15,13 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   background?: keyof Palette | null;
 }
 
-export function IconButton({ icon, color, background = 'controlFill', style, ...props }: IconButtonProps) {
+export function IconButton({
+  icon,
+  color,
+  background = 'controlFill',
+  style,
+  ...props
+}: IconButtonProps) {
   const palette = usePalette();
   return (
     <Touchable

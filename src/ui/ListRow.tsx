@@ -16,7 +16,15 @@ interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
   trailing?: ReactNode;
 }
 
-export function ListRow({ title, subtitle, label, leading, trailing, onPress, ...props }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  label,
+  leading,
+  trailing,
+  onPress,
+  ...props
+}: ListRowProps) {
   const isLargeText = useIsLargeText();
   const spokenLabel = label ?? (subtitle ? `${title}, ${subtitle}` : title);
   const content = (

@@ -15,7 +15,11 @@ interface NoticeProps {
 /** A tinted line inside a sheet, such as a warning about the data below it. */
 export function Notice({ icon, text, color = 'warning' }: NoticeProps) {
   return (
-    <View accessible role="alert" style={[styles.notice, { backgroundColor: getTintColor(usePalette()[color]) }]}>
+    <View
+      accessible
+      role="alert"
+      style={[styles.notice, { backgroundColor: getTintColor(usePalette()[color]) }]}
+    >
       <Icon name={icon} size={18} color={color} />
       <Text variant="label" color={color} style={styles.text}>
         {text}

@@ -38,5 +38,7 @@ export function RouteFrame({ options, children }: RouteFrameProps) {
     if (isFocused) setCoveredFraction(coveredFraction);
   }, [isFocused, coveredFraction]);
 
-  return <IsFormSheetContext value={options.presentation === 'formSheet'}>{children}</IsFormSheetContext>;
+  return (
+    <IsFormSheetContext value={options.presentation === 'formSheet'}>{children}</IsFormSheetContext>
+  );
 }

@@ -20,7 +20,15 @@ interface ScrubberProps {
 }
 
 /** Makes a chart or slider adjustable by touch and by screen reader. */
-export function Scrubber({ label, spokenValue, onScrub, onStep, onWidthChange, style, children }: ScrubberProps) {
+export function Scrubber({
+  label,
+  spokenValue,
+  onScrub,
+  onStep,
+  onWidthChange,
+  style,
+  children,
+}: ScrubberProps) {
   return (
     <GestureDetector gesture={useScrubGesture(onScrub)} touchAction="pan-y">
       <View
@@ -29,7 +37,9 @@ export function Scrubber({ label, spokenValue, onScrub, onStep, onWidthChange, s
         aria-label={label}
         aria-valuetext={spokenValue}
         accessibilityActions={STEP_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => onStep(nativeEvent.actionName === 'increment' ? 1 : -1)}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
         onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width)}
         style={style}
       >

@@ -20,7 +20,13 @@ interface SegmentedControlProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SegmentedControl<Value extends string | number>({ label, segments, value, onChange, style }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string | number>({
+  label,
+  segments,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
@@ -40,7 +46,12 @@ export function SegmentedControl<Value extends string | number>({ label, segment
             }}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? 'text' : 'secondaryText'} maxScale={1.2} numberOfLines={1}>
+              <Text
+                variant="label"
+                color={isSelected ? 'text' : 'secondaryText'}
+                maxScale={1.2}
+                numberOfLines={1}
+              >
                 {segment.title}
               </Text>
             </View>
@@ -64,8 +75,23 @@ const useStyles = createThemedStyles((palette) =>
       borderRadius: 10,
       backgroundColor: palette.controlFill,
     },
-    target: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET_SIZE, paddingVertical: 7, paddingHorizontal: 2 },
-    segment: { flex: 1, paddingHorizontal: 4, borderRadius: 8, alignItems: 'center', justifyContent: 'center' },
-    selected: { backgroundColor: palette.controlSelected, boxShadow: `0 1px 3px ${palette.shadow}` },
+    target: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: TOUCH_TARGET_SIZE,
+      paddingVertical: 7,
+      paddingHorizontal: 2,
+    },
+    segment: {
+      flex: 1,
+      paddingHorizontal: 4,
+      borderRadius: 8,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    selected: {
+      backgroundColor: palette.controlSelected,
+      boxShadow: `0 1px 3px ${palette.shadow}`,
+    },
   }),
 );

@@ -20,7 +20,11 @@ export function Sheet({ children, ...header }: SheetHeaderProps & { children: Re
   return (
     <>
       <SheetHeader {...header} />
-      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" contentContainerStyle={[contentStyle, { gap: CARD_GAP }]}>
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, { gap: CARD_GAP }]}
+      >
         {children}
       </ScrollView>
     </>

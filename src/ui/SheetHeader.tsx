@@ -20,7 +20,12 @@ export interface SheetHeaderProps {
   actions?: ReactNode;
 }
 
-export function SheetHeader({ title, subtitle, subtitleColor = 'secondaryText', actions }: SheetHeaderProps) {
+export function SheetHeader({
+  title,
+  subtitle,
+  subtitleColor = 'secondaryText',
+  actions,
+}: SheetHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isFormSheet = use(IsFormSheetContext);
@@ -31,7 +36,11 @@ export function SheetHeader({ title, subtitle, subtitleColor = 'secondaryText', 
 
   return (
     <View collapsable={false} style={[styles.header, { marginTop }]}>
-      {isFormSheet && !isIos && <View style={styles.grabberRow}><View style={styles.grabber} /></View>}
+      {isFormSheet && !isIos && (
+        <View style={styles.grabberRow}>
+          <View style={styles.grabber} />
+        </View>
+      )}
       <View style={styles.titles}>
         {title === null ? (
           <Skeleton width={150} height={25} />

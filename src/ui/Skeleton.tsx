@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { usePalette } from './theme';
 
@@ -16,5 +21,7 @@ export function Skeleton({ width = '100%', height, radius = 6 }: SkeletonProps) 
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const backgroundColor = usePalette().controlFill;
-  return <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]} />;
+  return (
+    <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]} />
+  );
 }

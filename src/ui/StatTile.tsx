@@ -19,7 +19,14 @@ interface StatTileProps {
   onPress?: () => void;
 }
 
-export function StatTile({ title, quantity, detail, spokenDetail, detailIcon, onPress }: StatTileProps) {
+export function StatTile({
+  title,
+  quantity,
+  detail,
+  spokenDetail,
+  detailIcon,
+  onPress,
+}: StatTileProps) {
   const label = [title, quantity.spoken, spokenDetail].filter(Boolean).join(', ');
   const card = (
     <Card style={styles.card}>

@@ -1,5 +1,9 @@
 import { use } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import type { Palette } from './palette';
 import { FontScaleContext, usePalette } from './theme';
@@ -38,13 +42,24 @@ export function useTextStyle(variant: TextVariant, maxScale = Infinity): TextSty
   };
 }
 
-export function Text({ variant = 'body', color = 'text', weight, maxScale, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  maxScale,
+  style,
+  ...props
+}: TextProps) {
   const textStyle = useTextStyle(variant, maxScale);
   const palette = usePalette();
   return (
     <NativeText
       allowFontScaling={false}
-      style={[textStyle, { color: palette[color], fontWeight: weight ?? textStyle.fontWeight }, style]}
+      style={[
+        textStyle,
+        { color: palette[color], fontWeight: weight ?? textStyle.fontWeight },
+        style,
+      ]}
       {...props}
     />
   );

@@ -41,7 +41,13 @@ export function ToastView() {
 }
 
 const styles = StyleSheet.create({
-  toast: { flexDirection: 'row', alignItems: 'center', gap: 10, borderRadius: 24, paddingHorizontal: 16 },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    borderRadius: 24,
+    paddingHorizontal: 16,
+  },
   text: { flex: 1, paddingVertical: 14 },
   action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 });

@@ -10,7 +10,12 @@ export function ValueText({ quantity, size = 'value' }: ValueTextProps) {
   return (
     <Text variant={size} numberOfLines={1}>
       {quantity.value}
-      <Text variant={size === 'hero' ? 'value' : 'body'} color="secondaryText" weight="500" maxScale={1.5}>
+      <Text
+        variant={size === 'hero' ? 'value' : 'body'}
+        color="secondaryText"
+        weight="500"
+        maxScale={1.5}
+      >
         {` ${quantity.unit}`}
       </Text>
     </Text>

@@ -15,7 +15,10 @@ export const HALF_SHEET: NativeStackNavigationOptions = {
 };
 
 /** The same sheet, opened at full height. */
-export const FULL_SHEET: NativeStackNavigationOptions = { ...HALF_SHEET, sheetInitialDetentIndex: 1 };
+export const FULL_SHEET: NativeStackNavigationOptions = {
+  ...HALF_SHEET,
+  sheetInitialDetentIndex: 1,
+};
 
 /** Covers the map. Forms use it, because keyboards are unreliable in Android's sheets. */
 export const MODAL: NativeStackNavigationOptions = { presentation: 'modal' };

@@ -1,4 +1,8 @@
-import { usePanGesture, useSimultaneousGestures, useTapGesture } from 'react-native-gesture-handler';
+import {
+  usePanGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 
 const ACTIVATION_DISTANCE = 4;
 const VERTICAL_FAILURE_DISTANCE = 12;

@@ -24,9 +24,13 @@ export function getCellQuery(services: Services, point: Coordinates) {
   return queryOptions({
     queryKey: ['cell', query.lat, query.lon],
     queryFn: (): Promise<GridCell | null> =>
-      unwrapResponse(getApiClient(services).GET('/cell', { params: { query } })).catch(convertNoCoverageToNull),
+      unwrapResponse(getApiClient(services).GET('/cell', { params: { query } })).catch(
+        convertNoCoverageToNull,
+      ),
     staleTime: ({ state }) =>
-      state.data ? getStepLifetimeMs(state.data.validTime, state.dataUpdatedAt) : millisecondsInHour,
+      state.data
+        ? getStepLifetimeMs(state.data.validTime, state.dataUpdatedAt)
+        : millisecondsInHour,
   });
 }
 

@@ -34,7 +34,13 @@ export function ActionBar() {
         <BarLink icon="compass" label={t('map.nearYou')} href="/near-you" />
         <BarLink icon="logbook" label={t('map.logbook')} href="/logbook" />
       </FloatingSurface>
-      <Button icon="add" label={t('map.report')} maxTextScale={1.1} style={styles.report} onPress={() => openFromMap('/report/new')} />
+      <Button
+        icon="add"
+        label={t('map.report')}
+        maxTextScale={1.1}
+        style={styles.report}
+        onPress={() => openFromMap('/report/new')}
+      />
     </View>
   );
 }
@@ -42,6 +48,12 @@ export function ActionBar() {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: CARD_GAP, pointerEvents: 'box-none' },
   links: { flex: 1, flexDirection: 'row', paddingHorizontal: 8 },
-  link: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  link: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
   report: { paddingLeft: 13, paddingRight: 17, gap: 4 },
 });

@@ -45,7 +45,10 @@ export function HomeScreen() {
   const panelTop = panelBottom + panelHeight;
   // A taller sheet hides the map anyway, so the camera keeps the framing of the half sheet.
   const coveredHeight = isSheetOpen ? HALF_DETENT * (windowHeight - safeArea.top) : panelTop;
-  const scene = useMapScene(waveLayer.layer?.textures ?? null, { top: headerTop + HEADER_HEIGHT, bottom: coveredHeight });
+  const scene = useMapScene(waveLayer.layer?.textures ?? null, {
+    top: headerTop + HEADER_HEIGHT,
+    bottom: coveredHeight,
+  });
   const handleMapEvent = useMapEvents(waveLayer);
 
   const controlsStyle = useAnimatedStyle(() => ({
@@ -80,7 +83,12 @@ export function HomeScreen() {
         style={[styles.overlay, { bottom: panelBottom }]}
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
       >
-        <LegendCard timeline={isTimelineOpen && hasForecast && <Timeline times={timelineTimes} waveLayer={waveLayer} />} />
+        <LegendCard
+          timeline={
+            isTimelineOpen &&
+            hasForecast && <Timeline times={timelineTimes} waveLayer={waveLayer} />
+          }
+        />
         <ActionBar />
       </View>
     </View>
@@ -89,6 +97,12 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  overlay: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, gap: 8, pointerEvents: 'box-none' },
+  overlay: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
   controls: { position: 'absolute', right: SCREEN_MARGIN, bottom: 0, pointerEvents: 'box-none' },
 });

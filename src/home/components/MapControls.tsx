@@ -50,10 +50,23 @@ export function MapControls({ timeline, isAboveSheet, canShare }: MapControlsPro
   return (
     <View style={styles.controls}>
       <FloatingSurface>
-        {timeline && !isAboveSheet && <ToggleButton icon="timeline" label={t('map.timeline.toggle')} {...timeline} />}
-        <ToggleButton icon="wind" label={t('map.wind')} isOn={windLayer} onToggle={() => updateSettings({ windLayer: !windLayer })} />
+        {timeline && !isAboveSheet && (
+          <ToggleButton icon="timeline" label={t('map.timeline.toggle')} {...timeline} />
+        )}
+        <ToggleButton
+          icon="wind"
+          label={t('map.wind')}
+          isOn={windLayer}
+          onToggle={() => updateSettings({ windLayer: !windLayer })}
+        />
         {!isAboveSheet && (
-          <IconButton icon="share" label={t('map.shareMap')} background={null} disabled={!canShare} onPress={() => openFromMap('/share/map')} />
+          <IconButton
+            icon="share"
+            label={t('map.shareMap')}
+            background={null}
+            disabled={!canShare}
+            onPress={() => openFromMap('/share/map')}
+          />
         )}
       </FloatingSurface>
       <FloatingSurface>

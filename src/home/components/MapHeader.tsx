@@ -26,14 +26,30 @@ export function MapHeader({ waveLayer }: { waveLayer: WaveLayerState }) {
           <Text weight="600" maxScale={maxScale} numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </Text>
-          <Text variant="caption" color="secondaryText" maxScale={maxScale} numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxScale={maxScale}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {subtitle}
           </Text>
         </View>
-        <IconButton icon="search" label={t('map.search')} background={null} onPress={() => openFromMap('/search')} />
+        <IconButton
+          icon="search"
+          label={t('map.search')}
+          background={null}
+          onPress={() => openFromMap('/search')}
+        />
       </FloatingSurface>
       <FloatingSurface>
-        <IconButton icon="menu" label={t('map.menu')} background={null} onPress={() => openFromMap('/settings')} />
+        <IconButton
+          icon="menu"
+          label={t('map.menu')}
+          background={null}
+          onPress={() => openFromMap('/settings')}
+        />
       </FloatingSurface>
     </View>
   );
@@ -41,6 +57,14 @@ export function MapHeader({ waveLayer }: { waveLayer: WaveLayerState }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP, pointerEvents: 'box-none' },
-  capsule: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 16, paddingRight: 4 },
+  capsule: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 16,
+    paddingRight: 4,
+  },
   texts: { flex: 1, marginRight: -14 },
 });

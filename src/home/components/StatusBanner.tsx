@@ -37,7 +37,14 @@ export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
 
 const styles = StyleSheet.create({
   banners: { alignItems: 'flex-start', gap: 6, pointerEvents: 'box-none' },
-  banner: { flexDirection: 'row', alignItems: 'center', gap: 7, borderRadius: 16, paddingHorizontal: 12, paddingVertical: 7 },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    borderRadius: 16,
+    paddingHorizontal: 12,
+    paddingVertical: 7,
+  },
   text: { flexShrink: 1 },
   modelName: { paddingHorizontal: 10, paddingVertical: 2 },
 });

@@ -10,7 +10,8 @@ import { isStepOutdated } from '@/waves/modelTime';
 
 function getTense(shownGrid: Grid, currentGrid: Grid | undefined, now: Date) {
   if (isStepOutdated(shownGrid.validTime, now)) return 'past';
-  const isAhead = currentGrid && Date.parse(shownGrid.validTime) > Date.parse(currentGrid.validTime);
+  const isAhead =
+    currentGrid && Date.parse(shownGrid.validTime) > Date.parse(currentGrid.validTime);
   return isAhead ? 'forecast' : 'now';
 }
 
@@ -21,7 +22,10 @@ export function useHeaderText({ layer, currentGridQuery, error }: WaveLayerState
   const now = useNow();
 
   if (!layer) {
-    return { title: t('map.header.appName'), subtitle: t(error ? 'map.header.noData' : 'map.header.loading') };
+    return {
+      title: t('map.header.appName'),
+      subtitle: t(error ? 'map.header.noData' : 'map.header.loading'),
+    };
   }
 
   const date = new Date(layer.grid.validTime);
@@ -29,7 +33,11 @@ export function useHeaderText({ layer, currentGridQuery, error }: WaveLayerState
   const dayPattern = tense === 'past' ? 'MMM d' : 'EEE';
   const addDay = (day: string, time: string) => (tense === 'now' ? time : `${day} ${time}`);
   return {
-    title: t('map.header.valid', { time: addDay(formatUtcDay(date, dayPattern), formatUtcTime(date)) }),
-    subtitle: t(`map.header.${tense}`, { time: addDay(format(date, dayPattern), formatHour(date)) }),
+    title: t('map.header.valid', {
+      time: addDay(formatUtcDay(date, dayPattern), formatUtcTime(date)),
+    }),
+    subtitle: t(`map.header.${tense}`, {
+      time: addDay(format(date, dayPattern), formatHour(date)),
+    }),
   };
 }

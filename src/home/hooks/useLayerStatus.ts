@@ -15,7 +15,11 @@ interface LayerStatus {
 }
 
 /** Says why the map does not show fresh waves; null when it does or is still loading. */
-export function useLayerStatus({ layer, currentGridQuery, error }: WaveLayerState): LayerStatus | null {
+export function useLayerStatus({
+  layer,
+  currentGridQuery,
+  error,
+}: WaveLayerState): LayerStatus | null {
   const { t } = useTranslation();
   const { formatAge } = useFormatter();
   const now = useNow();
@@ -34,7 +38,10 @@ export function useLayerStatus({ layer, currentGridQuery, error }: WaveLayerStat
   const { validTime } = layer.grid;
   // Judged at fetch time: a step that aged while the app was closed is being refreshed already.
   if (isStepOutdated(validTime, new Date(currentGridQuery.dataUpdatedAt))) {
-    return { icon: 'clock', text: t('map.status.oldModel', { age: formatAge(new Date(validTime), now) }) };
+    return {
+      icon: 'clock',
+      text: t('map.status.oldModel', { age: formatAge(new Date(validTime), now) }),
+    };
   }
   return null;
 }

@@ -19,7 +19,10 @@ export function useLocateMe() {
     showToast({
       icon: 'locationOff',
       text: t(`location.${result.status}.title`),
-      action: result.status === 'denied' ? { label: t('common.openSettings'), onPress: openSystemSettings } : undefined,
+      action:
+        result.status === 'denied'
+          ? { label: t('common.openSettings'), onPress: openSystemSettings }
+          : undefined,
     });
   }
 

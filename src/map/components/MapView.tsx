@@ -85,14 +85,29 @@ export function MapView({ scene, onEvent }: MapViewProps) {
   if (!isWebglAvailable) {
     return (
       <View style={[styles.map, styles.unavailable]}>
-        <StateMessage icon="map" title={t('map.unavailable.title')} message={t('map.unavailable.message')} />
+        <StateMessage
+          icon="map"
+          title={t('map.unavailable.title')}
+          message={t('map.unavailable.message')}
+        />
       </View>
     );
   }
   return (
-    <View accessible aria-label={t('map.label')} accessibilityHint={t('map.hint')} style={styles.map}>
+    <View
+      accessible
+      aria-label={t('map.label')}
+      accessibilityHint={t('map.hint')}
+      style={styles.map}
+    >
       {html !== undefined && (
-        <WebPage key={pageKey} ref={pageRef} html={html} onMessage={handleMessage} onProcessTerminated={restartPage} />
+        <WebPage
+          key={pageKey}
+          ref={pageRef}
+          html={html}
+          onMessage={handleMessage}
+          onProcessTerminated={restartPage}
+        />
       )}
     </View>
   );
@@ -101,6 +116,11 @@ export function MapView({ scene, onEvent }: MapViewProps) {
 const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
     map: { ...StyleSheet.absoluteFill, backgroundColor: palette.mapSpace },
-    unavailable: { justifyContent: 'center', paddingHorizontal: 48, paddingBottom: 96, backgroundColor: palette.sheet },
+    unavailable: {
+      justifyContent: 'center',
+      paddingHorizontal: 48,
+      paddingBottom: 96,
+      backgroundColor: palette.sheet,
+    },
   }),
 );

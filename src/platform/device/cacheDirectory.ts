@@ -30,7 +30,11 @@ export function openDeviceCacheDirectory(directoryName: string): FileDirectory {
       return directory
         .list()
         .filter((entry) => entry instanceof File)
-        .map((file) => ({ name: file.name, byteCount: file.size, modifiedAt: file.lastModified ?? 0 }));
+        .map((file) => ({
+          name: file.name,
+          byteCount: file.size,
+          modifiedAt: file.lastModified ?? 0,
+        }));
     },
   };
 }

@@ -30,7 +30,13 @@ export function Timeline({ times, waveLayer }: TimelineProps) {
       <IconButton
         icon={
           <Svg width={20} height={20} viewBox="0 0 20 20">
-            <Path d={isPlaying ? PAUSE_PATH : PLAY_PATH} fill={textOnAccent} stroke={textOnAccent} strokeWidth={2} strokeLinejoin="round" />
+            <Path
+              d={isPlaying ? PAUSE_PATH : PLAY_PATH}
+              fill={textOnAccent}
+              stroke={textOnAccent}
+              strokeWidth={2}
+              strokeLinejoin="round"
+            />
           </Svg>
         }
         label={t(isPlaying ? 'map.timeline.pause' : 'map.timeline.play')}

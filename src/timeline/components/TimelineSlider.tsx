@@ -93,7 +93,13 @@ const useStyles = createThemedStyles((palette) =>
       backgroundColor: palette.mapBorder,
     },
     progress: { height: 4, borderRadius: 2, backgroundColor: palette.accent },
-    midnight: { position: 'absolute', top: TRACK_CENTER_Y - 2, width: 2, height: 4, backgroundColor: palette.card },
+    midnight: {
+      position: 'absolute',
+      top: TRACK_CENTER_Y - 2,
+      width: 2,
+      height: 4,
+      backgroundColor: palette.card,
+    },
     thumb: {
       position: 'absolute',
       top: TRACK_CENTER_Y - THUMB_SIZE / 2,

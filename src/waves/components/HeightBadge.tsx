@@ -22,5 +22,11 @@ export function HeightBadge({ meters }: { meters: number | null }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 62, alignItems: 'center', borderRadius: 10, paddingHorizontal: 8, paddingVertical: 5 },
+  badge: {
+    minWidth: 62,
+    alignItems: 'center',
+    borderRadius: 10,
+    paddingHorizontal: 8,
+    paddingVertical: 5,
+  },
 });

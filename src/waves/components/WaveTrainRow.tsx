@@ -22,7 +22,15 @@ interface WaveTrainRowProps {
 }
 
 /** One swell or wind-wave train, modelled or observed. */
-export function WaveTrainRow({ height, period, direction, formatDirection, name, caption, color }: WaveTrainRowProps) {
+export function WaveTrainRow({
+  height,
+  period,
+  direction,
+  formatDirection,
+  name,
+  caption,
+  color,
+}: WaveTrainRowProps) {
   const { t } = useTranslation();
   const { formatHeight, formatPeriod } = useFormatter();
   const isLargeText = useIsLargeText();
@@ -30,17 +38,29 @@ export function WaveTrainRow({ height, period, direction, formatDirection, name,
   const describeSize = (form: keyof Phrase) =>
     period === null
       ? formatHeight(height)[form]
-      : t('waves.heightAtPeriod', { height: formatHeight(height)[form], period: formatPeriod(period)[form] });
+      : t('waves.heightAtPeriod', {
+          height: formatHeight(height)[form],
+          period: formatPeriod(period)[form],
+        });
   const describeOrigin = (form: keyof Phrase) =>
-    direction === null ? undefined : t('waves.from', { direction: formatDirection(direction)[form] });
-  const icon = direction === null ? 'waves' : <DirectionArrow fromDegrees={direction} size={19} color={color} />;
+    direction === null
+      ? undefined
+      : t('waves.from', { direction: formatDirection(direction)[form] });
+  const icon =
+    direction === null ? (
+      'waves'
+    ) : (
+      <DirectionArrow fromDegrees={direction} size={19} color={color} />
+    );
 
   return (
     <ListRow
       leading={<IconBadge color={color} icon={icon} />}
       title={describeSize('text')}
       subtitle={describeOrigin('text')}
-      label={[name, caption, describeSize('spoken'), describeOrigin('spoken')].filter(Boolean).join(', ')}
+      label={[name, caption, describeSize('spoken'), describeOrigin('spoken')]
+        .filter(Boolean)
+        .join(', ')}
       trailing={
         <View style={!isLargeText && styles.names}>
           <Text color="secondaryText">{name}</Text>

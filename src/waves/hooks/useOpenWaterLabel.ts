@@ -16,7 +16,10 @@ const NEAR_COAST_METERS = 20_000;
  * Near a coast, a distant cell describes the open sea, which can differ greatly from a harbour.
  * Returns the label that its values must then carry, such as "Open water, 30 km W"; otherwise null.
  */
-export function useOpenWaterLabel(point: Coordinates, cell: Coordinates | null | undefined): Phrase | null {
+export function useOpenWaterLabel(
+  point: Coordinates,
+  cell: Coordinates | null | undefined,
+): Phrase | null {
   const { t } = useTranslation();
   const { formatDistance, formatCompassPoint } = useFormatter();
   const { coastline } = getGeography(useServices());
@@ -25,7 +28,8 @@ export function useOpenWaterLabel(point: Coordinates, cell: Coordinates | null |
 
   const { data: isNearCoast } = useQuery({
     queryKey: ['isNearCoast', point.lat, point.lon],
-    queryFn: async () => ((await coastline.findShoreDistanceMeters(point)) ?? Infinity) < NEAR_COAST_METERS,
+    queryFn: async () =>
+      ((await coastline.findShoreDistanceMeters(point)) ?? Infinity) < NEAR_COAST_METERS,
     staleTime: Infinity,
     enabled: isCellDistant,
   });

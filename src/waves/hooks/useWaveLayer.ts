@@ -40,7 +40,11 @@ export function useWaveLayer() {
     /** Why the requested step is not on the map. */
     error: layerQuery.error ?? (grid ? null : gridQuery.error),
     isSettled: requestedTime === forecastTime && layerQuery.isSuccess,
-    retry: () => void queryClient.refetchQueries({ predicate: (query) => query.state.error !== null, type: 'active' }),
+    retry: () =>
+      void queryClient.refetchQueries({
+        predicate: (query) => query.state.error !== null,
+        type: 'active',
+      }),
     reloadTextures,
   };
 }
