@@ -75,25 +75,24 @@ func (client *Client) FetchLatestRows(ctx context.Context) ([]LatestRow, error) 
 
 // FetchRecentRows returns a station's newest rows, from a ranged read.
 func (client *Client) FetchRecentRows(ctx context.Context, stationID string, series Series) ([]Row, error) {
-	return client.fetchFirstExisting(ctx, series.listRealtimePaths(stationID), series.recentByteCount)
+	return client.fetchRealtimeFile(ctx, stationID, series, series.recentByteCount)
 }
 
-// FetchHistory returns a station's 5-day file, or its 45-day file when it has none.
+// FetchHistory returns a station's 5-day file, or its 45-day file when that one is absent or unusable.
 func (client *Client) FetchHistory(ctx context.Context, stationID string, series Series) ([]Row, error) {
-	fiveDayPath := fmt.Sprintf("/data/5day2/%s_5day.%s", stationID, series.extensions[0])
-	return client.fetchFirstExisting(ctx, append([]string{fiveDayPath}, series.listRealtimePaths(stationID)...), wholeFile)
-}
-
-func (series Series) listRealtimePaths(stationID string) []string {
-	paths := make([]string, len(series.extensions))
-	for index, extension := range series.extensions {
-		paths[index] = fmt.Sprintf("/data/realtime2/%s.%s", stationID, extension)
+	path := fmt.Sprintf("/data/5day2/%s_5day.%s", stationID, series.extensions[0])
+	rows, err := fetchTable(ctx, client, path, wholeFile, ParseStationFile)
+	if err == nil || errors.Is(err, ErrThrottled) {
+		return rows, err
 	}
-	return paths
+	return client.fetchRealtimeFile(ctx, stationID, series, wholeFile)
 }
 
-func (client *Client) fetchFirstExisting(ctx context.Context, paths []string, byteCount int) (rows []Row, err error) {
-	for _, path := range paths {
+func (client *Client) fetchRealtimeFile(
+	ctx context.Context, stationID string, series Series, byteCount int,
+) (rows []Row, err error) {
+	for _, extension := range series.extensions {
+		path := fmt.Sprintf("/data/realtime2/%s.%s", stationID, extension)
 		rows, err = fetchTable(ctx, client, path, byteCount, ParseStationFile)
 		if !errors.Is(err, ErrNotFound) {
 			break
