@@ -42,9 +42,6 @@ func (store *Store) SaveModelEstimates(ctx context.Context, stationID string, es
 // UpdateModelEstimates copies the model's steps of the past 72 and the next 24 hours at each buoy. Estimates
 // remain after the model's steps are deleted, and a newer cycle replaces the hours that it covers.
 func (store *Store) UpdateModelEstimates(ctx context.Context, model *wavemodel.Store) error {
-	if err := model.Refresh(); err != nil {
-		return err
-	}
 	now := store.now()
 	step, err := model.FindStep(now)
 	if errors.Is(err, wavemodel.ErrNoGrid) {

@@ -13,12 +13,8 @@ import (
 	"offing/server/internal/ndbc"
 )
 
-const (
-	// recheckInterval applies to the station list, to stations without new wave rows, and to absent .spec files.
-	recheckInterval = 24 * time.Hour
-	// pollTimeout ends a stalled poll before the next one is due. The next one resumes from the stored cursors.
-	pollTimeout = 9 * time.Minute
-)
+// recheckInterval applies to the station list, to stations without new wave rows, and to absent .spec files.
+const recheckInterval = 24 * time.Hour
 
 // Poller copies NDBC's observations into a Store. It is safe for concurrent use.
 type Poller struct {
@@ -39,13 +35,10 @@ func NewPoller(client *ndbc.Client, store *Store, logger *slog.Logger) *Poller {
 }
 
 // Poll stores every new row and deletes expired ones; call it every 10 minutes. The failure of one station is
-// logged and retried by the next call.
+// logged and retried by the next call, which also resumes a cancelled poll.
 func (poller *Poller) Poll(ctx context.Context) error {
 	poller.pollMutex.Lock()
 	defer poller.pollMutex.Unlock()
-	ctx, cancel := context.WithTimeout(ctx, pollTimeout)
-	defer cancel()
-
 	return errors.Join(poller.refreshStationList(ctx), poller.pollObservations(ctx), poller.store.DeleteExpired(ctx))
 }
 

@@ -17,6 +17,7 @@ import (
 
 	"offing/server/internal/buoy"
 	"offing/server/internal/database/databasetest"
+	"offing/server/internal/httpapi/apitest"
 	"offing/server/internal/ndbc"
 )
 
@@ -90,11 +91,14 @@ func newBuoyNetworkHandler(tb testing.TB) http.Handler {
 }
 
 func TestListOf300BuoysIsAtMost25KilobytesCompressed(t *testing.T) {
+	handler := newBuoyNetworkHandler(t)
+	list := apitest.Decode[BuoyList](t, apitest.NewClient(t, handler).Get("/buoys"), http.StatusOK)
+	require.Len(t, list.Buoys, networkStationCount)
 	request := httptest.NewRequest(http.MethodGet, "/buoys", nil)
 	request.Header.Set("Accept-Encoding", "gzip")
 	recorder := httptest.NewRecorder()
 
-	newBuoyNetworkHandler(t).ServeHTTP(recorder, request)
+	handler.ServeHTTP(recorder, request)
 
 	require.Equal(t, http.StatusOK, recorder.Code)
 	t.Logf("%d bytes", recorder.Body.Len())

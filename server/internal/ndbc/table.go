@@ -26,10 +26,10 @@ func ParseLatestObservations(content []byte) (Table[LatestRow], error) {
 }
 
 func parseTable[T any](content []byte, firstColumn string, parseRecord func(record) (T, bool)) (Table[T], error) {
-	header, body, _ := strings.Cut(string(content), "\n")
+	header, body, hasNewline := strings.Cut(string(content), "\n")
 	columns := strings.Fields(strings.TrimPrefix(header, "#"))
-	if len(columns) == 0 || columns[0] != firstColumn {
-		return Table[T]{}, fmt.Errorf("%w: expected a header starting with #%s, found %.40q", ErrFormat, firstColumn, header)
+	if !hasNewline || len(columns) == 0 || columns[0] != firstColumn {
+		return Table[T]{}, fmt.Errorf("%w: expected a line starting with #%s, found %.40q", ErrFormat, firstColumn, header)
 	}
 
 	var table Table[T]

@@ -132,6 +132,7 @@ func TestParseStationFileRejectsOtherContent(t *testing.T) {
 	for name, content := range map[string]string{
 		"an error page":   errorPage,
 		"an empty body":   "",
+		"CR line ends":    strings.ReplaceAll(weatherHeader+weatherLine, "\n", "\r"),
 		"another layout":  latestHeader + latestLine,
 		"no matching row": weatherHeader + splitLine,
 	} {
