@@ -1,16 +1,23 @@
 package grib
 
 import (
+	"bytes"
+	"errors"
 	"fmt"
 	"math"
 	"time"
 )
 
 const (
-	regularGridTemplate  = 0 // Grid definition template 3.0.
-	instantaneousProduct = 0 // Product definition template 4.0.
-	hourTimeUnit         = 1 // Code table 4.4.
+	regularGridTemplate  = 0  // Grid definition template 3.0.
+	instantaneousProduct = 0  // Product definition template 4.0.
+	hourTimeUnit         = 1  // Code table 4.4.
+	jpeg2000Packing      = 40 // Data representation template 5.40.
 )
+
+// zeroedBlock is far longer than any run of zeros in an arithmetic code stream. GRIB2 has no checksum, and a
+// JPEG 2000 stream with an unwritten disk block decodes without error, to wrong values.
+var zeroedBlock = make([]byte, 1024)
 
 // Parameter identifies a quantity by GRIB2 code tables 0.0, 4.1 and 4.2.
 type Parameter struct {
@@ -84,6 +91,9 @@ func (m Message) DecodeValues(values []float64) error {
 	pointCount, codedCount := h.getInt("numberOfDataPoints"), h.getInt("numberOfValues")
 	if h.err == nil && (pointCount != len(values) || codedCount > pointCount) {
 		return fmt.Errorf("GRIB2 message has %d points and %d values, expected %d points", pointCount, codedCount, len(values))
+	}
+	if h.getInt("dataRepresentationTemplateNumber") == jpeg2000Packing && bytes.Contains(m[h.getInt("offsetSection7"):], zeroedBlock) {
+		return errors.New("the JPEG 2000 code stream has a block of zeros")
 	}
 	hasBitmap, missingValue := h.getInt("bitmapPresent") != 0, h.getFloat("missingValue")
 	decodedCount := h.getFloats("values", values)

@@ -18,6 +18,8 @@ import (
 // maxDefaultParallelism bounds memory on large machines: each decoder holds about 25 MB.
 const maxDefaultParallelism = 4
 
+func getDefaultParallelism() int { return min(runtime.GOMAXPROCS(0), maxDefaultParallelism) }
+
 // Options configures an Ingester.
 type Options struct {
 	GridDirectory string
@@ -44,7 +46,7 @@ func New(options Options) (*Ingester, error) {
 	if options.DecodeParallelism < 0 {
 		return nil, fmt.Errorf("the decode parallelism is %d, expected 0 or more", options.DecodeParallelism)
 	}
-	options.DecodeParallelism = cmp.Or(options.DecodeParallelism, min(runtime.GOMAXPROCS(0), maxDefaultParallelism))
+	options.DecodeParallelism = cmp.Or(options.DecodeParallelism, getDefaultParallelism())
 	client, err := nomads.NewClient(options.NOMADS)
 	if err != nil {
 		return nil, err

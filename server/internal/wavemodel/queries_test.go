@@ -146,12 +146,9 @@ func TestReadAtmosphereRefusesAStepOverThreeHoursAway(t *testing.T) {
 
 func TestStoreNoticesAPublishedStepByItself(t *testing.T) {
 	store := wavemodeltest.NewStore(t)
-	writer, err := wavemodel.OpenWriter(store.Directory)
-	require.NoError(t, err)
-	defer func() { require.NoError(t, writer.Close()) }()
 
-	require.NoError(t, writer.Publish(wavemodeltest.BuildLayer(t, wavemodeltest.NewStepID(noon), wavemodel.WaveLayer,
-		wavemodeltest.CoarseGeometry, wavemodeltest.Everywhere(wavemodeltest.NewSea(1)))))
+	wavemodeltest.PublishLayer(t, store.Directory, wavemodeltest.BuildLayer(t, wavemodeltest.NewStepID(noon), wavemodel.WaveLayer,
+		wavemodeltest.CoarseGeometry, wavemodeltest.Everywhere(wavemodeltest.NewSea(1))))
 
 	assert.Eventually(t, func() bool { _, err := store.FindStep(noon); return err == nil }, 30*time.Second, 20*time.Millisecond)
 }

@@ -2,8 +2,10 @@
 package wavemodeltest
 
 import (
+	"errors"
 	"log/slog"
 	"math"
+	"path/filepath"
 	"testing"
 	"time"
 
@@ -61,11 +63,16 @@ func NewStore(tb testing.TB) *Store {
 // Publish stores a layer and makes it readable at once. A step needs its WaveLayer to be visible.
 func (s *Store) Publish(step wavemodel.StepID, layer wavemodel.Layer, source ValueSource) {
 	s.tb.Helper()
-	writer, err := wavemodel.OpenWriter(s.Directory)
-	require.NoError(s.tb, err)
-	require.NoError(s.tb, writer.Publish(BuildLayer(s.tb, step, layer, s.Geometry, source)))
-	require.NoError(s.tb, writer.Close())
+	PublishLayer(s.tb, s.Directory, BuildLayer(s.tb, step, layer, s.Geometry, source))
 	require.NoError(s.tb, s.Refresh())
+}
+
+// PublishLayer stores a layer in gridDirectory.
+func PublishLayer(tb testing.TB, gridDirectory string, data wavemodel.LayerData) {
+	tb.Helper()
+	writer, err := wavemodel.OpenWriter(gridDirectory)
+	require.NoError(tb, err)
+	require.NoError(tb, errors.Join(writer.Publish(data), writer.Close()))
 }
 
 // BuildLayer samples source at every cell.
@@ -92,4 +99,9 @@ func BuildLayer(
 		data.Planes = append(data.Planes, plane)
 	}
 	return data
+}
+
+// GetStepPath returns the directory that holds a step's files.
+func (s *Store) GetStepPath(step wavemodel.StepID) string {
+	return filepath.Join(s.Directory, "v1", step.String())
 }
