@@ -6,6 +6,8 @@ import { toSearchKey } from '@/places/searchText';
 
 export interface Town extends Coordinates {
   name: string;
+  /** In any language, without a label for which. */
+  alternateNames: string[];
   countryCode: string;
   regionCode: string;
   population: number;
@@ -54,6 +56,7 @@ function readTownsWithPopulation(): Town[] {
     .filter((columns) => !EXCLUDED_FEATURE_CODES.includes(columns[7] ?? ''))
     .map((columns) => ({
       name: columns[1] ?? '',
+      alternateNames: columns[3]?.split(',') ?? [],
       lat: Number(columns[4]),
       lon: Number(columns[5]),
       countryCode: columns[8] ?? '',
@@ -69,6 +72,7 @@ function readRecentTowns(): Town[] {
   );
   return records.map(({ name, lat, lng, country, admin1 }) => ({
     name,
+    alternateNames: [],
     lat: Number(lat),
     lon: Number(lng),
     countryCode: country,

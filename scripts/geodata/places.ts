@@ -66,9 +66,16 @@ function formatRegionRow({ countryCode, regionCode }: Town): string {
   return [name, country, `${names} ${countryCode} ${stateCode}`.trim().toLowerCase()].join('\t');
 }
 
-/** An apostrophe joins a word in Hale‘iwa and ends one in L'Escala, so both forms are kept. */
-function formatSearchKeys(name: string): string {
-  return [...new Set([name, name.replace(/['‘’ʻ]/g, ' ')].map(toSearchKey))].join('|');
+function formatSearchKeys({ name, alternateNames }: Town): string {
+  // An apostrophe joins a word in Hale‘iwa and ends one in L'Escala, so both forms are kept.
+  const splitName = name.replace(/['‘’ʻ]/g, ' ');
+  // People may know a town by the other half of its full name, as with Soorts-Hossegor.
+  const fullName = alternateNames.find(
+    (alternate) => alternate.startsWith(`${name}-`) || alternate.endsWith(`-${name}`),
+  );
+  // A bilingual name such as "Donostia / San Sebastián" matches exactly in either language.
+  const names = [name, splitName, fullName ?? name, ...name.split('/')];
+  return [...new Set(names.map(toSearchKey))].join('|');
 }
 
 async function generatePlaces(): Promise<void> {
@@ -91,7 +98,7 @@ async function generatePlaces(): Promise<void> {
     Number(town.lat.toFixed(3)),
     Number(town.lon.toFixed(3)),
     town.name,
-    formatSearchKeys(town.name),
+    formatSearchKeys(town),
     internValue(regionIndexes, formatRegionRow(town)),
     town.population,
     town.coastKm,

@@ -1,4 +1,5 @@
 import { classifyRings, VectorTile } from '@mapbox/vector-tile';
+import { decompressSync } from 'fflate';
 import { PbfReader } from 'pbf';
 import { PMTiles, ResolvedValueCache } from 'pmtiles';
 
@@ -37,7 +38,8 @@ export function createTileLoader(assets: AssetReader): TileLoader {
       }),
     },
     // The default cache would keep a failed read of the header forever.
-    new ResolvedValueCache(),
+    new ResolvedValueCache(undefined, undefined, decompress),
+    decompress,
   );
   const cache = new Map<number, TilePolygon[]>();
 
@@ -57,6 +59,11 @@ export function createTileLoader(assets: AssetReader): TileLoader {
     if (cache.size > CACHED_TILE_COUNT) cache.delete(oldestKey);
     return polygons;
   };
+}
+
+/** Hermes has no DecompressionStream. */
+async function decompress(data: ArrayBuffer): Promise<ArrayBuffer> {
+  return new Uint8Array(decompressSync(new Uint8Array(data))).buffer;
 }
 
 function decodePolygons(data: ArrayBuffer): TilePolygon[] {

@@ -10,7 +10,7 @@ import { type Place, type PlaceIndex, SEARCH_RADII_METERS } from './placeIndex';
 
 const WATER_COUNT = 5;
 const MIN_SPACING_METERS = 5_000;
-/** A town farther inland would be a misleading name for the water. */
+/** Towns farther inland lead to the same water as their seaside neighbours. */
 const MAX_COAST_DISTANCE_METERS = 3_000;
 
 /** The water off a coastal place. The coordinates are in the water. */
@@ -28,11 +28,14 @@ export async function findNearestWaters(
   let visitedCount = 0;
   for (const radiusMeters of SEARCH_RADII_METERS) {
     const places = await placeIndex.findWithin(origin, radiusMeters);
-    for (const { item: place } of places.slice(visitedCount)) {
-      if (place.coastDistanceMeters > MAX_COAST_DISTANCE_METERS) continue;
-      if (waters.some((water) => areTooClose(water.place, place))) continue;
-      const point = await coastline.findWaterPoint(place);
+    for (const { item: town } of places.slice(visitedCount)) {
+      if (town.coastDistanceMeters > MAX_COAST_DISTANCE_METERS) continue;
+      if (waters.some((water) => areTooClose(water.place, town))) continue;
+      const point = await coastline.findWaterPoint(town);
       if (!point || waters.some((water) => areTooClose(water, point))) continue;
+      // The open sea may lie off another town, whose name Spot Detail will show.
+      const { item: place } = await placeIndex.findNearest(point);
+      if (waters.some((water) => areTooClose(water.place, place))) continue;
       waters.push({ ...point, place });
       if (waters.length === WATER_COUNT) return rankByDistance(origin, waters);
     }

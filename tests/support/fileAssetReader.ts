@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { AssetName, AssetReader } from '@/platform/assets';
 
-const ASSET_DIRECTORY = path.join(__dirname, '../../assets');
+const ASSET_DIRECTORY = path.resolve('assets');
 
 const ASSET_PATHS: Record<AssetName, string> = {
   basemap: 'geodata/basemap.pmtiles',
@@ -21,7 +21,7 @@ function readBytes(name: AssetName): Promise<Uint8Array> {
   return content;
 }
 
-/** Reads the app's real assets from the repository, for Node. */
+/** Reads the app's real assets in Node. The working directory must be the repository root. */
 export const fileAssetReader: AssetReader = {
   readBytes,
   readRange: async (name, offset, length) =>

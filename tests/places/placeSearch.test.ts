@@ -1,0 +1,85 @@
+import { createPlaceIndex } from '@/places/placeIndex';
+import type { PlaceSearch } from '@/places/placeSearch';
+import { parsePlaceRow, readPlaceTable } from '@/places/placeTable';
+import { toSearchKey } from '@/places/searchText';
+
+import { fileAssetReader } from '../support/fileAssetReader';
+
+let searchPlaces: PlaceSearch;
+
+beforeAll(async () => {
+  searchPlaces = await createPlaceIndex(fileAssetReader).loadSearch();
+});
+
+test.each([
+  ['nazare', 'Nazaré'],
+  ['NAZARÉ', 'Nazaré'],
+  ['tromso', 'Tromsø'],
+  ['haleiwa', 'Hale‘iwa'],
+  ['Haleʻiwa', 'Hale‘iwa'],
+  ["hale'iwa", 'Hale‘iwa'],
+  ['st. jean de luz', 'Saint-Jean-de-Luz'],
+  ['st austell', 'St Austell'],
+  ['saint austell', 'St Austell'],
+  ['ft lauderdale', 'Fort Lauderdale'],
+  ['sables d olonne', "Les Sables-d'Olonne"],
+  ["jeffrey's bay", 'Jeffreys Bay'],
+  ['  half   moon bay ', 'Half Moon Bay'],
+  ['hossegor', 'Soorts'],
+  ['san sebastian', 'Donostia / San Sebastián'],
+  ['biarr', 'Biarritz'],
+  ['sy', 'Sydney'],
+])('"%s" lists %s first', (query, expected) => {
+  expect(searchPlaces(query)[0]?.name).toBe(expected);
+});
+
+test.each([
+  ['Newport, Oregon', 'Oregon'],
+  ['newport, or', 'Oregon'],
+  ['newport ri', 'Rhode Island'],
+  ['newport, uk', 'Wales'],
+  ['santa cruz california', 'California'],
+  ['Santa Cruz, CA, USA', 'California'],
+  ['nazare, portugal', 'Leiria'],
+  ['nazare pt', 'Leiria'],
+  ['newcastle nsw', 'New South Wales'],
+])('"%s" lists a place in %s first', (query, expected) => {
+  expect(searchPlaces(query)[0]?.region).toBe(expected);
+});
+
+test('Santa Cruz in California is among the first three without a hint', () => {
+  const regions = searchPlaces('Santa Cruz').map((place) => place.region);
+  expect(regions.slice(0, 3)).toContain('California');
+});
+
+test.each([
+  ['California', 37.5, -122.5],
+  ['Madeira', 32.7, -17],
+])('Santa Cruz in %s is first when the reference point is near it', (region, lat, lon) => {
+  expect(searchPlaces('Santa Cruz', { lat, lon })[0]?.region).toBe(region);
+});
+
+test('a final "st" matches both Saint and words that start with it', () => {
+  const names = searchPlaces('st').map((place) => place.name);
+  expect(names).toEqual(expect.arrayContaining(['Saint Petersburg', 'Stockholm']));
+});
+
+test('a short query lists 20 different places', () => {
+  const positions = searchPlaces('san').map(({ lat, lon }) => `${lat} ${lon}`);
+  expect(new Set(positions).size).toBe(20);
+});
+
+test.each(['', ' , ', '.*', 'zzzzzz', 'constructor', 'santa cruz, norway', 'a '.repeat(5_000)])(
+  'query %# lists nothing',
+  (query) => {
+    expect(searchPlaces(query)).toEqual([]);
+  },
+);
+
+test('the bundled search keys follow the current normalisation', async () => {
+  const records = (await readPlaceTable(fileAssetReader)).rows.map(parsePlaceRow);
+  const outdated = records.filter(
+    ({ name, searchKeys }) => !searchKeys.split('|').includes(toSearchKey(name)),
+  );
+  expect(outdated).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import { createCoastline } from '@/places/coastline';
+import { createPlaceIndex } from '@/places/placeIndex';
+import { findSpotName } from '@/places/spotName';
+
+import { fileAssetReader } from '../support/fileAssetReader';
+
+const placeIndex = createPlaceIndex(fileAssetReader);
+const coastline = createCoastline(fileAssetReader);
+
+test('a spot near a town has its name, distance and bearing from it', async () => {
+  expect(await findSpotName(placeIndex, coastline, { lat: 36.95, lon: -122.031 })).toEqual({
+    kind: 'place',
+    name: 'Santa Cruz',
+    distanceMeters: expect.closeTo(2_670, -2),
+    bearing: expect.closeTo(180, 0),
+  });
+});
+
+test.each([
+  ['North Pacific Ocean', 40, -150],
+  ['South Pacific Ocean', -30, -130],
+  ['North Pacific Ocean', 20, 180],
+  ['North Atlantic Ocean', 45, -30],
+  ['Indian Ocean', -20, 80],
+  ['Southern Ocean', -63, 100],
+  ['Arctic Ocean', 90, 0],
+  ['Gulf of Alaska', 58.8, -146],
+  ['Bering Sea', 58, 179.99],
+  ['Bering Sea', 58, -179.99],
+  ['Bering Sea', 58, 540],
+  ['Gulf of Panama', 8.1, -79.5],
+  ['Caribbean Sea', 9.7, -80.2],
+  ['Gulf of California', 28, -112],
+  ['North Pacific Ocean', 27, -114.6],
+  ['Gulf of Thailand', 10.5, 100],
+  ['Andaman Sea', 10.5, 97.8],
+  ['North Sea', 56, 3],
+  ['Lake Superior', 47.6, -87],
+])('a spot far from any town is in the %s at %d, %d', async (name, lat, lon) => {
+  expect(await findSpotName(placeIndex, coastline, { lat, lon })).toEqual({ kind: 'sea', name });
+});
+
+test('a spot on no named water falls back to a distant place', async () => {
+  const actual = await findSpotName(placeIndex, coastline, { lat: 23, lon: 10 });
+  expect(actual).toMatchObject({ kind: 'place', distanceMeters: expect.closeTo(1_000_000, -6) });
+});

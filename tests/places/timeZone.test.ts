@@ -1,0 +1,26 @@
+import { getTimeZone } from '@/places/timeZone';
+
+import { createSeededPoints } from '../geo/seededPoints';
+
+test.each([
+  ['just off Santa Cruz', 36.95, -122.03, 'America/Los_Angeles'],
+  ['80 km off Santa Cruz', 36.6, -122.9, 'America/Los_Angeles'],
+  ['80 km off Nazaré', 39.6, -10.2, 'Europe/Lisbon'],
+  ['50 km off Oahu', 22.1, -158.1, 'Pacific/Honolulu'],
+  ['off Bondi', -33.9, 151.5, 'Australia/Sydney'],
+  ['Fiji, east of the antimeridian', -16.9, -179.7, 'Pacific/Fiji'],
+  ['the open Pacific', 35, -140, 'Etc/GMT+9'],
+])('%s (%d, %d) keeps the time of %s', (_, lat, lon, expected) => {
+  expect(getTimeZone({ lat, lon })).toBe(expected);
+});
+
+test('the zone is the same on every copy of the world', () => {
+  for (const { lat, lon } of createSeededPoints(100)) {
+    expect(getTimeZone({ lat, lon: lon + 360 })).toBe(getTimeZone({ lat, lon }));
+  }
+});
+
+test.each([90, -90])('the pole at latitude %d has a zone that Intl accepts', (lat) => {
+  const timeZone = getTimeZone({ lat, lon: 0 });
+  expect(() => new Intl.DateTimeFormat('en', { timeZone })).not.toThrow();
+});
