@@ -63,42 +63,40 @@ var downloadFaults = map[string]responder{
 	"regional grid":              serveWithBytesAt(gribtest.FirstLatitudeOffset, binary.BigEndian.AppendUint32(nil, 50_000_000)...),
 }
 
-func runWithEachFault(t *testing.T, run func(t *testing.T, h *harness, fault responder)) {
-	t.Helper()
+func TestFaultsLeaveTheLastGoodStepInPlace(t *testing.T) {
 	for name, fault := range downloadFaults {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			run(t, newHarness(t), fault)
+			h := newHarness(t)
+			h.requirePass()
+			h.now = getHour(6)
+			expected := h.readCurrentCell()
+			h.setFault(isAnyRequest, fault)
+			h.options.NOMADS.StallTimeout = testStallTimeout
+
+			require.Error(t, h.runPass(t.Context()))
+
+			assert.Equal(t, newStep(0, 6), h.getCurrentStep().StepID)
+			assert.Equal(t, expected, h.readCurrentCell())
 		})
 	}
 }
 
-func TestFaultsLeaveTheLastGoodStepInPlace(t *testing.T) {
-	runWithEachFault(t, func(t *testing.T, h *harness, fault responder) {
-		h.requirePass()
-		h.now = getHour(6)
-		expected := h.readCurrentCell()
-		h.setFault(isAnyRequest, fault)
-		h.options.NOMADS.StallTimeout = testStallTimeout
-
-		require.Error(t, h.runPass(t.Context()))
-
-		assert.Equal(t, newStep(0, 6), h.getCurrentStep().StepID)
-		assert.Equal(t, expected, h.readCurrentCell())
-	})
-}
-
 func TestAtmosphereFaultsNeverBlockWaves(t *testing.T) {
-	runWithEachFault(t, func(t *testing.T, h *harness, fault responder) {
-		h.setFault(isAtmosphereRequest, fault)
-		// The wave downloads must meet this timeout, on a loaded machine too.
-		h.options.NOMADS.StallTimeout = 2 * time.Second
+	for name, fault := range downloadFaults {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			h := newHarness(t)
+			h.setFault(isAtmosphereRequest, fault)
+			// The wave downloads must meet this timeout, on a loaded machine too.
+			h.options.NOMADS.StallTimeout = 2 * time.Second
 
-		h.requirePass()
+			h.requirePass()
 
-		assert.Len(t, h.getCurrentStep().AvailableTimes, 3)
-		assert.Nil(t, h.readCurrentCell().WindGust)
-	})
+			assert.Len(t, h.getCurrentStep().AvailableTimes, 3)
+			assert.Nil(t, h.readCurrentCell().WindGust)
+		})
+	}
 }
 
 func TestFileThatEndsBetweenMessagesIsRejected(t *testing.T) {

@@ -5,8 +5,8 @@ import (
 	"bytes"
 	_ "embed"
 	"encoding/binary"
+	"io/fs"
 	"os"
-	"path/filepath"
 	"testing"
 	"time"
 
@@ -69,7 +69,7 @@ func ReadFixture(tb testing.TB, name string) []byte {
 	if directory == "" {
 		tb.Skip("NOAA_FIXTURES_DIRECTORY is not set")
 	}
-	content, err := os.ReadFile(filepath.Join(directory, "wave", name))
+	content, err := fs.ReadFile(os.DirFS(directory), "wave/"+name)
 	require.NoError(tb, err)
 	return content
 }
