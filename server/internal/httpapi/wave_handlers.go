@@ -49,7 +49,7 @@ func (s *Server) GetCell(c *gin.Context, params GetCellParams) {
 		respondWithError(c, err)
 		return
 	}
-	c.JSON(http.StatusOK, convertCell(cell))
+	c.Data(http.StatusOK, jsonContentType, appendCellJSON(make([]byte, 0, typicalCellJSONSize), cell))
 }
 
 func (s *Server) GetForecast(c *gin.Context, params GetForecastParams) {
@@ -58,11 +58,8 @@ func (s *Server) GetForecast(c *gin.Context, params GetForecastParams) {
 		respondWithError(c, err)
 		return
 	}
-	forecast := Forecast{Steps: make([]GridCell, len(cells))}
-	for index, cell := range cells {
-		forecast.Steps[index] = convertCell(cell)
-	}
-	respondWithCompressedJSON(c, forecast)
+	body := appendForecastJSON(make([]byte, 0, len(cells)*typicalCellJSONSize), cells)
+	writeNegotiatedBody(c, body, func() []byte { return compressBody(body) })
 }
 
 func (s *Server) getRequestedTime(parameter *time.Time) time.Time {
@@ -86,28 +83,5 @@ func convertTextureLayout(layout wavemodel.TextureLayout) TextureLayout {
 		SpacingDegrees: layout.SpacingDegrees,
 		Scale:          layout.Scale,
 		Offset:         layout.Offset,
-	}
-}
-
-func convertCell(cell wavemodel.Cell) GridCell {
-	partitions := make([]SwellPartition, len(cell.Partitions))
-	for index, partition := range cell.Partitions {
-		kind := SwellPartitionKindSwell
-		if partition.IsWindSea {
-			kind = SwellPartitionKindWindsea
-		}
-		partitions[index] = SwellPartition{Height: partition.Height, Period: partition.Period, Direction: partition.Direction, Kind: kind}
-	}
-	return GridCell{
-		Lat:        cell.Latitude,
-		Lon:        cell.Longitude,
-		ValidTime:  cell.ValidTime,
-		Hs:         cell.Height,
-		Tp:         cell.PeakPeriod,
-		Dir:        cell.PeakDirection,
-		WindSpeed:  cell.WindSpeed,
-		WindDir:    cell.WindDirection,
-		WindGust:   cell.WindGust,
-		Partitions: partitions,
 	}
 }
