@@ -1,13 +1,19 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+// Screen tests assert times in UTC.
+process.env.TZ = 'UTC';
+
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ES_MODULE_PACKAGES = ['d3-', 'internmap', '@mapbox', 'pbf', '@neaps', 'suncalc'];
 const [untransformedPackages, ...otherIgnorePatterns] = transformIgnorePatterns;
 
 const sharedConfig = {
   moduleNameMapper: {
+    // The package exports only an `import` condition, which Jest's `require` does not match.
+    '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor/dist/index.js',
     '^@/assets/(.*)$': '<rootDir>/assets/$1',
     '^@/(.*)$': '<rootDir>/src/$1',
   },
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     untransformedPackages.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
     ...otherIgnorePatterns,

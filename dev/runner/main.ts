@@ -1,4 +1,5 @@
-import { execa } from 'execa';
+import { execFileSync, spawn, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -14,19 +15,11 @@ const config = readRunnerConfig();
 const shutdown = new AbortController();
 
 /** Runs a long-lived process. When one ends, all the others are stopped. */
-async function runProcess(
-  command: string,
-  commandArguments: string[],
-  options: { cwd?: string; env: NodeJS.ProcessEnv },
-) {
-  const { exitCode } = await execa(command, commandArguments, {
-    ...options,
-    stdio: 'inherit',
-    preferLocal: true,
-    reject: false,
-    cancelSignal: shutdown.signal,
-  });
-  if (!shutdown.signal.aborted) process.exitCode = exitCode ?? 1;
+async function runProcess(command: string, commandArguments: string[], options: SpawnOptions) {
+  const child = spawn(command, commandArguments, { ...options, stdio: 'inherit' });
+  shutdown.signal.addEventListener('abort', () => child.kill());
+  await once(child, 'exit');
+  if (!shutdown.signal.aborted) process.exitCode = child.exitCode ?? 1;
   shutdown.abort();
 }
 
@@ -41,14 +34,12 @@ async function waitUntilServing(url: string): Promise<boolean> {
 }
 
 async function main() {
-  const problem = await findMissingPrerequisite();
+  const problem = findMissingPrerequisite();
   if (problem) throw new Error(problem);
 
   console.log('Building the server and the map page…');
-  await Promise.all([
-    execa('go', ['build', '-o', SERVER_BINARY, './dev'], { cwd: 'server', stdio: 'inherit' }),
-    buildMapPage(),
-  ]);
+  execFileSync('go', ['build', '-o', SERVER_BINARY, './dev'], { cwd: 'server', stdio: 'inherit' });
+  await buildMapPage();
 
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => shutdown.abort());
   const server = runProcess(SERVER_BINARY, config.serverArguments, {
@@ -57,7 +48,7 @@ async function main() {
   });
   if (!(await waitUntilServing(`${config.localApiUrl}/readyz`))) return;
 
-  const metro = runProcess('expo', ['start', '--go', '--port', String(config.metroPort)], {
+  const metro = runProcess(resolve('node_modules/.bin/expo'), ['start', '--go', '--port', String(config.metroPort)], {
     env: { ...process.env, EXPO_PUBLIC_API_URL: config.phoneApiUrl },
   });
   if (!(await waitUntilServing(`http://localhost:${config.metroPort}/status`))) return;

@@ -1,4 +1,4 @@
-import { execa } from 'execa';
+import { spawnSync } from 'node:child_process';
 
 /** The development server checks PostgreSQL and PostGIS when it connects. */
 const PREREQUISITES = [
@@ -10,11 +10,8 @@ const PREREQUISITES = [
   },
 ];
 
-/** Resolves to one line that names the first missing prerequisite, or to null. */
-export async function findMissingPrerequisite(): Promise<string | null> {
-  for (const prerequisite of PREREQUISITES) {
-    const { failed } = await execa(prerequisite.command, prerequisite.arguments, { reject: false });
-    if (failed) return `${prerequisite.problem} See "Prerequisites" in README.md.`;
-  }
-  return null;
+/** Returns one line that names the first missing prerequisite, or null. */
+export function findMissingPrerequisite(): string | null {
+  const missing = PREREQUISITES.find((item) => spawnSync(item.command, item.arguments).status !== 0);
+  return missing ? `${missing.problem} See "Prerequisites" in README.md.` : null;
 }

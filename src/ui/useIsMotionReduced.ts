@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 /** Follows the system's Reduce Motion setting; Reanimated's hook reads it only at launch. */
 export function useIsMotionReduced(): boolean {
-  const [isReduced, setIsReduced] = useState(useReducedMotion());
+  const [isReduced, setIsReduced] = useState(false);
   useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
     return () => subscription.remove();
   }, []);

@@ -1,0 +1,36 @@
+import { test, type App } from '../e2e/support/app';
+
+const REGULAR = { width: 390, height: 844 };
+const SMALL = { width: 320, height: 568 };
+
+const VARIANTS = [
+  { name: '390-light', viewport: REGULAR, colorScheme: 'light', fontScale: 1 },
+  { name: '390-dark', viewport: REGULAR, colorScheme: 'dark', fontScale: 1 },
+  { name: '390-large-text', viewport: REGULAR, colorScheme: 'dark', fontScale: 2 },
+  { name: '320-large-text', viewport: SMALL, colorScheme: 'light', fontScale: 2 },
+  { name: '320-light', viewport: SMALL, colorScheme: 'light', fontScale: 1 },
+  { name: '320-dark', viewport: SMALL, colorScheme: 'dark', fontScale: 1 },
+] as const;
+
+/** Lets sheet transitions and the map's redraw finish. */
+const SETTLE_MS = 900;
+
+/**
+ * Declares one screen state. After `arrange` reaches it, it is saved in every size, colour scheme
+ * and text size as screenshots/<name>/<variant>-<units>.png. SCREENSHOT_VARIANTS filters variants.
+ */
+export function defineScreenshot(name: string, arrange: (app: App) => Promise<void>) {
+  test(name, async ({ app, page }, { project }) => {
+    await arrange(app);
+    const units = project.name.replace('screenshots-', '');
+    const filter = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
+
+    for (const variant of VARIANTS.filter((candidate) => filter.test(candidate.name))) {
+      await page.setViewportSize(variant.viewport);
+      await page.emulateMedia({ colorScheme: variant.colorScheme });
+      await app.setControls({ fontScale: variant.fontScale });
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path: `screenshots/${name}/${variant.name}-${units}.png` });
+    }
+  });
+}
