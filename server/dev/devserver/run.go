@@ -30,10 +30,10 @@ func Run(ctx context.Context, options Options) error {
 	if err != nil {
 		return err
 	}
+	group, ctx := errgroup.WithContext(ctx)
 	server := &server{settings: settings, logger: newLogger(options.Output, settings.logLevel), lifetime: ctx}
 	defer server.close()
 
-	group, ctx := errgroup.WithContext(ctx)
 	server.mutex.Lock()
 	group.Go(func() error {
 		defer server.mutex.Unlock()

@@ -52,18 +52,18 @@ func (s *server) seedReports(ctx context.Context) error {
 		return err
 	}
 	defer model.Close()
+	weather := report.WeatherSources{Stations: buoy.NewStore(s.pool, s.clock.now), Model: model, Logger: s.logger}
+	service := report.NewService(s.pool, weather, s.clock.now)
 	for index, sample := range sampleReports {
-		// The weather is the present one, because the stores hold none from hours ago.
-		createdAt := s.clock.now().Add(-sample.age)
-		weather := report.WeatherSources{Stations: buoy.NewStore(s.pool, s.clock.now), Model: model, Logger: s.logger}
 		submission := sample.toSubmission(uuid.NewSHA1(uuid.NameSpaceURL, fmt.Appendf(nil, "offing:sample-report:%d", index)))
 		if _, err := s.pool.Exec(ctx, "DELETE FROM reports WHERE id = $1", submission.ID); err != nil {
 			return fmt.Errorf("delete sample report %d: %w", index, err)
 		}
-		if _, err := report.NewService(s.pool, weather, s.clock.now).Create(ctx, submission); err != nil {
+		if _, err := service.Create(ctx, submission); err != nil {
 			return fmt.Errorf("create sample report %d: %w", index, err)
 		}
-		if _, err := s.pool.Exec(ctx, "UPDATE reports SET created_at = $2 WHERE id = $1", submission.ID, createdAt.Truncate(5*time.Minute)); err != nil {
+		// A sample is backdated only now, because the model store has no weather from hours ago.
+		if _, err := s.pool.Exec(ctx, "UPDATE reports SET created_at = created_at - $2::interval WHERE id = $1", submission.ID, sample.age); err != nil {
 			return fmt.Errorf("backdate sample report %d: %w", index, err)
 		}
 	}

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http/httptest"
+	"os"
 	"path/filepath"
 	"sync"
 	"time"
@@ -30,8 +31,8 @@ type server struct {
 	pool  *pgxpool.Pool
 	stub  *httptest.Server
 	api   *api.API
-	// stopWorker is nil while no worker runs.
-	stopWorker func()
+	// stopRunningWorker is nil while no worker runs.
+	stopRunningWorker func()
 }
 
 func (s *server) start(ctx context.Context) (err error) {
@@ -71,12 +72,13 @@ func (s *server) startStub() (err error) {
 	case liveMode:
 		return nil
 	case simulatedMode:
-		source, err = noaastub.NewSimulation(s.settings.GridSpacingDegrees)
+		if source, err = noaastub.NewSimulation(s.settings.GridSpacingDegrees); err != nil {
+			return err
+		}
 	case replayedMode:
-		source, err = noaastub.NewReplay(s.settings.fixturesDirectory, time.Now())
-	}
-	if err != nil {
-		return fmt.Errorf("load %s NOAA data: %w", s.settings.mode, err)
+		if source, err = noaastub.NewReplay(os.DirFS(s.settings.fixturesDirectory), time.Now()); err != nil {
+			return fmt.Errorf("read NOAA_FIXTURES_DIRECTORY %s: %w", s.settings.fixturesDirectory, err)
+		}
 	}
 	s.stub = httptest.NewServer(noaastub.NewHandler(source, s.clock.now))
 	s.settings.worker.NOMADSBaseURL, s.settings.worker.NDBCBaseURL = s.stub.URL, s.stub.URL
@@ -86,7 +88,7 @@ func (s *server) startStub() (err error) {
 
 // restoreRealTime sets the clock back and starts the worker, without the data of any other time or mode.
 func (s *server) restoreRealTime(ctx context.Context) error {
-	s.haltWorker()
+	s.stopWorker()
 	s.clock.reset()
 	if err := deleteGridSubdirectories(s.settings.api.GridDirectory, advancedSubdirectory); err != nil {
 		return err
@@ -115,7 +117,7 @@ func (s *server) restoreRealTime(ctx context.Context) error {
 
 // advanceClock moves the clock, and returns once the API answers for the new time.
 func (s *server) advanceClock(ctx context.Context, duration time.Duration) error {
-	s.haltWorker()
+	s.stopWorker()
 	if !s.clock.isAdvanced() {
 		if _, err := replaceDataOrigin(ctx, s.pool, advancedClockOrigin); err != nil {
 			return err
@@ -174,7 +176,7 @@ func (s *server) reopenAPI(ctx context.Context) error {
 func (s *server) close() {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	s.haltWorker()
+	s.stopWorker()
 	if s.api != nil {
 		s.api.Close()
 	}

@@ -13,7 +13,7 @@ import (
 	"offing/server/internal/worker"
 )
 
-// startWorker runs the production worker on the current grid directory, until haltWorker.
+// startWorker runs the production worker on the current grid directory, until stopWorker.
 func (s *server) startWorker(ctx context.Context) error {
 	settings := s.settings.worker
 	settings.GridDirectory = s.getGridDirectory()
@@ -29,17 +29,17 @@ func (s *server) startWorker(ctx context.Context) error {
 			s.logger.Error("worker stopped", "error", err)
 		}
 	})
-	s.stopWorker = func() {
+	s.stopRunningWorker = func() {
 		cancel()
 		running.Wait()
 	}
 	return nil
 }
 
-func (s *server) haltWorker() {
-	if s.stopWorker != nil {
-		s.stopWorker()
-		s.stopWorker = nil
+func (s *server) stopWorker() {
+	if s.stopRunningWorker != nil {
+		s.stopRunningWorker()
+		s.stopRunningWorker = nil
 	}
 }
 

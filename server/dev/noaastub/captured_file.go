@@ -1,9 +1,8 @@
 package noaastub
 
 import (
-	"errors"
 	"fmt"
-	"os"
+	"io/fs"
 	"strings"
 	"time"
 )
@@ -23,8 +22,8 @@ type capturedRow struct {
 	values string
 }
 
-func readCapturedFile(path string) (*capturedFile, error) {
-	content, err := os.ReadFile(path)
+func readCapturedFile(fixtures fs.FS, path string) (*capturedFile, error) {
+	content, err := fs.ReadFile(fixtures, path)
 	if err != nil {
 		return nil, err
 	}
@@ -45,7 +44,7 @@ func readCapturedFile(path string) (*capturedFile, error) {
 		file.rows = append(file.rows, capturedRow{rowTime, strings.TrimRight(line[timeLength:], "\n")})
 	}
 	if len(file.rows) == 0 {
-		return nil, errors.New(path + " has no rows")
+		return nil, fmt.Errorf("%s has no rows", path)
 	}
 	return file, nil
 }
@@ -56,12 +55,12 @@ func (f *capturedFile) listRows(now time.Time) []capturedRow {
 	const day = 24 * time.Hour
 	captureEnd := f.rows[0].time
 	var rows []capturedRow
-	for repetition := max(now.Sub(captureEnd.Add(f.shift))/day+1, 0); repetition >= 0; repetition-- {
+	for repetition := max(int(now.Sub(captureEnd.Add(f.shift))/day)+1, 0); repetition >= 0; repetition-- {
 		for _, row := range f.rows {
 			if repetition > 0 && captureEnd.Sub(row.time) >= day {
 				break
 			}
-			row.time = row.time.Add(f.shift + repetition*day)
+			row.time = row.time.Add(f.shift + time.Duration(repetition)*day)
 			if age := now.Sub(row.time); age >= 0 && age < historyDuration {
 				rows = append(rows, row)
 			}
@@ -90,9 +89,4 @@ func zipCells(names, values []string) cells {
 		named[names[index]] = values[index]
 	}
 	return named
-}
-
-// computeHourShift returns the whole hours that move captureTime into the hour before targetTime.
-func computeHourShift(captureTime, targetTime time.Time) time.Duration {
-	return targetTime.Sub(captureTime).Truncate(time.Hour)
 }

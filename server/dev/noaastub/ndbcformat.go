@@ -6,8 +6,9 @@ import (
 	"time"
 )
 
-// historyDuration is the length of every station file, including those that NDBC keeps for 45 days.
-const historyDuration = 5 * 24 * time.Hour
+// historyDuration is the length of every station file. NDBC's own hold 5 or 45 days, but the API
+// serves 72 hours, and each further row slows down a start and a reset.
+const historyDuration = 76 * time.Hour
 
 const rowTimeLayout = "2006 01 02 15 04"
 

@@ -3,14 +3,13 @@ package noaastub
 import (
 	"encoding/binary"
 	"fmt"
-	"os"
-	"path/filepath"
+	"io/fs"
 	"time"
 )
 
 const (
-	waveFixtureName       = "gfswave.20260221.t00z.global.0p25.f000.grib2"
-	atmosphereFixtureName = "gfs.20221107.t00z.pgrb2.1p00.f024.TMP-UGRD-VGRD-TCDC.grib2"
+	waveFixturePath       = "wave/gfswave.20260221.t00z.global.0p25.f000.grib2"
+	atmosphereFixturePath = "wave/gfs.20221107.t00z.pgrb2.1p00.f024.TMP-UGRD-VGRD-TCDC.grib2"
 )
 
 // atmosphereFixtureParameters are the fixture's first messages. It has no gusts.
@@ -26,27 +25,25 @@ type Replay struct {
 	stationFiles map[string]*capturedFile
 }
 
-// NewReplay reads the captures in fixturesDirectory, and moves each station's newest row to the hour before startTime.
-func NewReplay(fixturesDirectory string, startTime time.Time) (*Replay, error) {
+// NewReplay reads the captures in fixtures, and moves each station's newest row to just before startTime.
+func NewReplay(fixtures fs.FS, startTime time.Time) (*Replay, error) {
 	var replay Replay
 	var err error
-	waveDirectory := filepath.Join(fixturesDirectory, "wave")
-	if replay.waveMessages, err = readMessages(filepath.Join(waveDirectory, waveFixtureName), len(waveParameters)); err != nil {
+	if replay.waveMessages, err = readMessages(fixtures, waveFixturePath, len(waveParameters)); err != nil {
 		return nil, err
 	}
-	replay.atmosphereMessages, err = readMessages(filepath.Join(waveDirectory, atmosphereFixtureName), len(atmosphereFixtureParameters))
-	if err != nil {
+	if replay.atmosphereMessages, err = readMessages(fixtures, atmosphereFixturePath, len(atmosphereFixtureParameters)); err != nil {
 		return nil, err
 	}
-	if err := replay.readBuoyFiles(filepath.Join(fixturesDirectory, "ndbc"), startTime); err != nil {
+	if err := replay.readBuoyFiles(fixtures, startTime); err != nil {
 		return nil, err
 	}
 	return &replay, nil
 }
 
 // readMessages returns the first messageCount messages of a GRIB2 file.
-func readMessages(path string, messageCount int) ([]gribMessage, error) {
-	content, err := os.ReadFile(path)
+func readMessages(fixtures fs.FS, path string, messageCount int) ([]gribMessage, error) {
+	content, err := fs.ReadFile(fixtures, path)
 	if err != nil {
 		return nil, err
 	}

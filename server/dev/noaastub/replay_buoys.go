@@ -3,7 +3,7 @@ package noaastub
 import (
 	"cmp"
 	"fmt"
-	"os"
+	"io/fs"
 	"path/filepath"
 	"strings"
 	"time"
@@ -17,22 +17,22 @@ type capturedLatestRow struct {
 	values    cells
 }
 
-func (r *Replay) readBuoyFiles(directory string, startTime time.Time) (err error) {
-	if r.stationList, err = os.ReadFile(filepath.Join(directory, "activestations.xml")); err != nil {
+func (r *Replay) readBuoyFiles(fixtures fs.FS, startTime time.Time) (err error) {
+	if r.stationList, err = fs.ReadFile(fixtures, "ndbc/activestations.xml"); err != nil {
 		return err
 	}
-	if r.latestRows, err = readLatestRows(filepath.Join(directory, "data", "latest_obs", "latest_obs.txt")); err != nil {
+	if r.latestRows, err = readLatestRows(fixtures, "ndbc/data/latest_obs/latest_obs.txt"); err != nil {
 		return err
 	}
 	r.stationFiles = map[string]*capturedFile{}
 	// A 5-day capture replaces the station's other one, which dates from another time.
 	for _, pattern := range []string{"realtime2/*.txt", "realtime2/*.drift", "realtime2/*.spec", "5day2/*"} {
-		paths, err := filepath.Glob(filepath.Join(directory, "data", pattern))
+		paths, err := fs.Glob(fixtures, "ndbc/data/"+pattern)
 		if err != nil {
 			return err
 		}
 		for _, path := range paths {
-			if r.stationFiles[strings.Replace(filepath.Base(path), "_5day", "", 1)], err = readCapturedFile(path); err != nil {
+			if r.stationFiles[strings.Replace(filepath.Base(path), "_5day", "", 1)], err = readCapturedFile(fixtures, path); err != nil {
 				return err
 			}
 		}
@@ -40,14 +40,14 @@ func (r *Replay) readBuoyFiles(directory string, startTime time.Time) (err error
 	// A station's files move together, so that its .spec rows still match its .txt rows.
 	for name, file := range r.stationFiles {
 		reference := cmp.Or(r.findWeatherFile(strings.TrimSuffix(name, filepath.Ext(name))), file)
-		file.shift = computeHourShift(reference.rows[0].time, startTime)
+		file.shift = startTime.Sub(reference.rows[0].time).Truncate(10 * time.Minute)
 	}
 	return nil
 }
 
-func readLatestRows(path string) ([]capturedLatestRow, error) {
+func readLatestRows(fixtures fs.FS, path string) ([]capturedLatestRow, error) {
 	const leadingColumnCount = 8
-	content, err := os.ReadFile(path)
+	content, err := fs.ReadFile(fixtures, path)
 	if err != nil {
 		return nil, err
 	}
@@ -76,7 +76,7 @@ func (r *Replay) formatStationList() []byte { return r.stationList }
 func (r *Replay) formatLatestObservations(now time.Time) []byte {
 	content := []byte(latestLayout.header)
 	for _, row := range r.latestRows {
-		row.time = row.time.Add(computeHourShift(row.time, now))
+		row.time = row.time.Add(now.Sub(row.time).Truncate(time.Hour))
 		if file := r.findWeatherFile(row.stationID); file != nil {
 			newest := file.listRows(now)[0]
 			row.time, row.values = newest.time, file.parseCells(newest)

@@ -11,7 +11,7 @@ const (
 )
 
 // windHistory lists how long ago the wind blew that raised the present sea, and its share of the energy.
-var windHistory = [...]struct{ lagHours, weight float64 }{{0, 0.42}, {7, 0.33}, {17, 0.25}}
+var windHistory = [...]struct{ lagHours, weight float64 }{{0, 0.5}, {7, 0.3}, {17, 0.2}}
 
 var (
 	northernSwellNoise = noiseField{seed: 20, columnCount: 16, periodHours: 55, driftDegreesPerHour: 0.3}
@@ -48,18 +48,18 @@ func (s *Snapshot) sampleOpenWater(lat, lon float64) openWater {
 	eastward, northward := eastwardTextureNoise.sample(lat, lon, s.hours), northwardTextureNoise.sample(lat, lon, s.hours)
 	water := s.openWaterLattice.interpolate(lat+0.35*northward, lon+0.45*eastward)
 	water.wind = water.wind.scale(1 + 0.05*eastward)
-	water.windSeaHeight *= 1 + 0.03*(eastward+northward)
-	water.swells[southernSwell].height *= 1 + 0.03*eastward
-	water.swells[northernSwell].height *= 1 + 0.03*northward
+	water.windSeaHeight *= 1 + 0.04*(eastward+northward)
+	water.swells[southernSwell].height *= 1 + 0.06*eastward
+	water.swells[northernSwell].height *= 1 + 0.05*northward
 	return water
 }
 
 func (s *Snapshot) computeOpenWater(lat, lon float64) *openWater {
 	// Currents and bathymetry break real swell into bands, for which two noise fields stand in.
-	band, streak := swellBandNoise.sample(lat, lon, s.hours), swellBandNoise.sample(2.6*lat, lon+1.5*lat, s.hours)
-	water := s.swellLattice.interpolate(lat+1.2*band, lon+2*streak)
+	band, streak := swellBandNoise.sample(lat, lon, s.hours), swellBandNoise.sample(lat+100, 2*lon-1.6*lat, s.hours)
+	water := s.swellLattice.interpolate(lat+band, lon+0.8*streak)
 	for index := range water.swells {
-		water.swells[index].height *= 1 + 0.05*(band+streak)
+		water.swells[index].height *= 1 + 0.045*(band+streak)
 	}
 	water.wind, water.cloudCover = s.windFields[0].computeWind(lat, lon)
 
@@ -120,7 +120,7 @@ func (s *Snapshot) computeBackgroundSwells(lat, lon float64) [swellCount]trainSu
 		add(Vector{-6, 3}.scale(bell(lat-35, 16) * bell(wrapDegrees(lon+74), 22)))
 	var sums [swellCount]trainSum
 	sums[northernSwell].add(waveTrain{
-		height:  (1 + 0.3*s.northernWinterFactor) * (1 + 0.4*northern) * (0.65*bell(lat-35, 38) + 0.85*bell(lat-50, 18)),
+		height:  (1 + 0.3*s.northernWinterFactor) * (1 + 0.4*northern) * (0.8*bell(lat-30, 38) + 0.75*bell(lat-50, 18)),
 		period:  11.5 + 1.5*northern,
 		heading: Vector{0.8 + 0.25*regional, -0.6}.normalize(),
 	})
@@ -130,7 +130,7 @@ func (s *Snapshot) computeBackgroundSwells(lat, lon float64) [swellCount]trainSu
 		heading: Vector{lerp(1.4, 0.35, smoothstep(-55, 0, lat)) + 0.2*regional, 0.8}.normalize(),
 	})
 	sums[regionalSwell].add(waveTrain{
-		height:  (0.3 + 0.08*tradeWind.Length()) * (1 + 0.5*regional),
+		height:  (0.45 + 0.06*tradeWind.Length()) * (1 + 0.5*regional),
 		period:  8.2 + regional,
 		heading: tradeWind.add(Vector{1 + northern, -math.Copysign(1, lat) + southern}).normalize(),
 	})

@@ -11,7 +11,7 @@ func computeWinterFactor(lat, hours float64) float64 {
 
 // arcticWinterIceEdge is the latitude of the ice edge at its largest extent, every 15° east from 0°.
 var arcticWinterIceEdge = [24]float64{
-	77, 78, 76, 74, 71, 69, 68, 66, 60, 54, 56, 62, 62, 60, 64, 66, 60, 52, 50, 54, 58, 61, 65, 70,
+	77, 78, 76, 74, 71, 69, 68, 66, 60, 54, 56, 62, 62, 60, 64, 66, 60, 52, 48, 49, 58, 61, 65, 70,
 }
 
 var iceEdgeNoise = noiseField{seed: 1, columnCount: 46, periodHours: 400}

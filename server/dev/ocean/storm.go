@@ -58,6 +58,9 @@ type vortex struct {
 	// frontAngle is the bearing of the cold front from the centre, in radians from the equatorward
 	// direction towards the east. It grows as the storm occludes.
 	frontAngle float64
+	// elongation is the ratio of the storm's length from north to south to its width, and tilt shears that shape.
+	elongation, tilt float64
+	bandPhase        float64
 }
 
 func (s storm) computeVortex(hours float64) vortex {
@@ -70,16 +73,20 @@ func (s storm) computeVortex(hours float64) vortex {
 		lon:        lerp(track.startLon, track.endLon, age*(1.35-0.35*age)) + 10*s.getVariation(4),
 		radiusKm:   track.radiusKm * (1 + 0.2*s.getVariation(5)) * lerp(0.65, 1.3, age),
 		windSpeed:  track.peakWindSpeed * strength * smoothstep(0, 0.35, age) * smoothstep(1, 0.55, age),
-		frontAngle: lerp(-0.3, 1.3, age) + 0.3*s.getVariation(6),
+		frontAngle: lerp(-0.3, 1.3, age) + 0.4*s.getVariation(6),
+		elongation: 1.05 + 0.25*s.getVariation(7),
+		tilt:       0.15 + 0.35*s.getVariation(8),
+		bandPhase:  10*s.getVariation(9) + 6*age,
 	}
 }
 
 // computeWind returns the vortex's wind at a position, and its cloud cover from 0 to 1.
 func (v vortex) computeWind(lat, lon, cosLat float64) (wind Vector, cloudCover float64) {
-	const outerRadius = 4.0
+	const outerRadius = 4.4
 	hemisphere := math.Copysign(1, v.lat)
 	// The offset is in storm radii, with north towards the storm's pole.
-	offset := Vector{wrapDegrees(lon-v.lon) * cosLat * 0.95, (lat - v.lat) * hemisphere}.scale(kmPerDegree / v.radiusKm)
+	offset := Vector{wrapDegrees(lon-v.lon) * cosLat, (lat - v.lat) * hemisphere}.scale(kmPerDegree / v.radiusKm)
+	offset = Vector{(offset.East - v.tilt*offset.North) * v.elongation, offset.North / v.elongation}
 	radius := offset.Length()
 	if radius >= outerRadius {
 		return Vector{}, 0
@@ -88,17 +95,22 @@ func (v vortex) computeWind(lat, lon, cosLat float64) (wind Vector, cloudCover f
 	taper := smoothstep(outerRadius, 0.8, radius)
 
 	// The wind spirals inward and is strongest in the cold air west and equatorward of the centre.
-	asymmetry := 0.8 - 0.22*outward.North - 0.14*outward.East
+	asymmetry := 0.76 - 0.08*outward.North - 0.17*outward.East
 	spiral := Vector{-outward.North, outward.East}.add(outward.scale(-0.28))
 	wind = spiral.scale(asymmetry * taper * 2 * radius / (1 + radius*radius*radius))
 
 	// The front trails westward with distance. A poleward jet runs ahead of it and ends abruptly at it.
-	angleAhead := math.Atan2(offset.East, -offset.North) - (v.frontAngle - 0.42*radius)
+	angle := math.Atan2(offset.East, -offset.North)
+	angleAhead := angle - (v.frontAngle - 0.42*radius)
 	distanceAhead := angleAhead * radius
-	frontExtent := smoothstep(0.3, 1.2, radius) * smoothstep(outerRadius, 1.8, radius) * smoothstep(1.7, 1, math.Abs(angleAhead))
-	jet := frontExtent * smoothstep(-0.12, 0.1, distanceAhead) * bell(distanceAhead, 0.75)
-	coldOutflow := frontExtent * smoothstep(0.1, -0.12, distanceAhead) * bell(distanceAhead, 1.3)
-	wind = wind.add(Vector{0.15, 0.72}.scale(jet)).add(Vector{0.12, -0.34}.scale(coldOutflow))
+	frontExtent := smoothstep(0.4, 1.8, radius) * smoothstep(outerRadius, 1.6, radius) * smoothstep(1.7, 1, math.Abs(angleAhead))
+	jet := frontExtent * smoothstep(-0.1, 0.3, distanceAhead) * bell(distanceAhead, 0.9)
+	coldOutflow := frontExtent * smoothstep(0.2, -0.2, distanceAhead) * bell(distanceAhead, 1.7)
+	wind = wind.add(Vector{0.1, 0.62}.scale(jet)).add(Vector{0.08, -0.56}.scale(coldOutflow))
+
+	// Bands of stronger wind spiral out from the centre.
+	bandAngle := angle + 0.5*radius
+	wind = wind.scale(1 + 0.05*smoothstep(0.3, 1.2, radius)*math.Sin(11*bandAngle+2*math.Sin(4*bandAngle+v.bandPhase)))
 
 	wind.North *= hemisphere
 	return wind.scale(v.windSpeed), (bell(radius, 1.5) + jet) * v.windSpeed / 18

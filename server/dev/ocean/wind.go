@@ -38,7 +38,7 @@ func (f windField) computeTradeWind(lat float64) Vector {
 	offset := lat - f.convergenceLat
 	northeastTrade, southeastTrade := bell(offset-13, 10), bell(offset+16, 12)
 	return Vector{-7.4*northeastTrade - 6.4*southeastTrade, -3*northeastTrade + 3*southeastTrade}.
-		scale(1 - 0.65*bell(offset, 3))
+		scale(1 - 0.55*bell(offset, 3))
 }
 
 // computeWind returns the 10 m wind over open water, and the cloud cover from 0 to about 1.
@@ -61,14 +61,14 @@ func (f windField) computeWind(lat, lon float64) (wind Vector, cloudCover float6
 
 	cloudCover = 0.3 + 0.6*bell(lat-f.convergenceLat, 4) + 0.5*eddy.North + 0.4*mesoscale
 	for _, vortex := range f.vortices {
-		if math.Abs(lat-vortex.lat) < 36 {
+		if math.Abs(lat-vortex.lat) < 45 {
 			stormWind, stormCloudCover := vortex.computeWind(lat, lon, cosLat)
 			wind, cloudCover = wind.add(stormWind), cloudCover+stormCloudCover
 		}
 	}
 	// Overlapping storms would otherwise add up to hurricane force.
-	saturation := 1 / math.Sqrt(1+(wind.East*wind.East+wind.North*wind.North)/(34*34))
-	return wind.scale(saturation * (1 + 0.1*mesoscale)), cloudCover
+	saturation := 1 / math.Sqrt(1+(wind.East*wind.East+wind.North*wind.North)/(31*31))
+	return wind.scale(saturation * (1 + 0.12*mesoscale)), cloudCover
 }
 
 func (a anticyclone) computeWind(lat, lon, cosLat float64) Vector {

@@ -7,6 +7,7 @@ import (
 	"bytes"
 	"compress/gzip"
 	"context"
+	"flag"
 	"image"
 	"image/color"
 	"image/png"
@@ -35,10 +36,11 @@ const selectLandPoints = `
 	WHERE ST_DWithin(land, ST_Point(x / 4.0, y / 4.0), 0.02)`
 
 func main() {
-	if len(os.Args) != 3 {
+	flag.Parse()
+	if flag.NArg() != 2 {
 		log.Fatal("usage: genmask LAND_CELLS_FILE OUTPUT_FILE")
 	}
-	isLand, err := queryLand(context.Background(), os.Args[1])
+	isLand, err := queryLand(context.Background(), flag.Arg(0))
 	if err != nil {
 		log.Fatal(err)
 	}
@@ -46,7 +48,7 @@ func main() {
 	if err := (&png.Encoder{CompressionLevel: png.BestCompression}).Encode(&encoded, fillSeas(isLand)); err != nil {
 		log.Fatal(err)
 	}
-	if err := os.WriteFile(os.Args[2], encoded.Bytes(), 0o644); err != nil {
+	if err := os.WriteFile(flag.Arg(1), encoded.Bytes(), 0o644); err != nil {
 		log.Fatal(err)
 	}
 }
