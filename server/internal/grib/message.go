@@ -1,8 +1,6 @@
 package grib
 
 import (
-	"bytes"
-	"errors"
 	"fmt"
 	"math"
 	"time"
@@ -14,10 +12,6 @@ const (
 	hourTimeUnit         = 1  // Code table 4.4.
 	jpeg2000Packing      = 40 // Data representation template 5.40.
 )
-
-// zeroedBlock is far longer than any run of zeros in an arithmetic code stream. GRIB2 has no checksum, and a
-// JPEG 2000 stream with an unwritten disk block decodes without error, to wrong values.
-var zeroedBlock = make([]byte, 1024)
 
 // Parameter identifies a quantity by GRIB2 code tables 0.0, 4.1 and 4.2.
 type Parameter struct {
@@ -92,8 +86,11 @@ func (m Message) DecodeValues(values []float64) error {
 	if h.err == nil && (pointCount != len(values) || codedCount > pointCount) {
 		return fmt.Errorf("GRIB2 message has %d points and %d values, expected %d points", pointCount, codedCount, len(values))
 	}
-	if h.getInt("dataRepresentationTemplateNumber") == jpeg2000Packing && bytes.Contains(m[h.getInt("offsetSection7"):], zeroedBlock) {
-		return errors.New("the JPEG 2000 code stream has a block of zeros")
+	if h.getInt("dataRepresentationTemplateNumber") == jpeg2000Packing {
+		codeStream := m[h.getInt("offsetSection7")+sectionHeaderSize : len(m)-len(endMarker)]
+		if err := checkCodeStream(codeStream, codedCount); err != nil {
+			return err
+		}
 	}
 	hasBitmap, missingValue := h.getInt("bitmapPresent") != 0, h.getFloat("missingValue")
 	decodedCount := h.getFloats("values", values)

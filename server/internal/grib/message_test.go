@@ -55,3 +55,12 @@ func TestDecodeValuesRejectsABitmapThatLostABit(t *testing.T) {
 
 	require.ErrorContains(t, err, "declares 3 values")
 }
+
+func TestDecodeValuesRejectsAnImageThatWouldCrashEcCodes(t *testing.T) {
+	const widthOffset, precisionOffset = 189, 221
+	for _, offset := range []int{widthOffset, precisionOffset} {
+		err := Message(overwrite(copyFirstMessage(), offset, 0x8F)).DecodeValues(make([]float64, testPointCount))
+
+		require.ErrorContains(t, err, "does not describe 3 unsigned values")
+	}
+}
