@@ -18,6 +18,7 @@ const sharedConfig = {
     untransformedPackages.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
     ...otherIgnorePatterns,
   ],
+  resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
 };
 

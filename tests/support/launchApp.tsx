@@ -1,4 +1,5 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, cleanup } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
 
 import { getQueryClient } from '@/api/queryClient';
 import { mapStore } from '@/map/mapStore';
@@ -23,7 +24,7 @@ export async function launchApp(phone: FakePhone, initialUrl = '/') {
   });
   quitApp = async () => {
     quitApp = undefined;
-    await screen.unmount();
+    await cleanup();
     getQueryClient(services).clear();
     dismissToast();
     Object.assign(mapStore, { view: null, selection: null, forecastTime: null });

@@ -5,7 +5,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));
 jest.mock('expo-localization', () => ({
