@@ -49,26 +49,6 @@ func requireLoopbackClient(c *gin.Context) {
 	}
 }
 
-func (s *server) forwardToAPI(c *gin.Context) {
-	s.mutex.RLock()
-	defer s.mutex.RUnlock()
-	if s.api == nil {
-		c.AbortWithStatus(http.StatusServiceUnavailable)
-		return
-	}
-	s.api.Handler.ServeHTTP(revalidatingWriter{c.Writer}, c.Request)
-}
-
-// revalidatingWriter stops clients from reusing a response, which would outlive a change of the clock or the mode.
-type revalidatingWriter struct{ http.ResponseWriter }
-
-func (w revalidatingWriter) WriteHeader(status int) {
-	if w.Header().Get("Cache-Control") != "no-store" {
-		w.Header().Set("Cache-Control", "no-cache")
-	}
-	w.ResponseWriter.WriteHeader(status)
-}
-
 func (s *server) respondWithClock(c *gin.Context) {
 	c.Header("Cache-Control", "no-store")
 	c.JSON(http.StatusOK, gin.H{"now": s.clock.now().UTC().Truncate(time.Millisecond)})

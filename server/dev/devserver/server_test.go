@@ -101,12 +101,16 @@ func TestRestart(t *testing.T) {
 		if fixturesDirectory == "" {
 			t.Skip("NOAA_FIXTURES_DIRECTORY is not set")
 		}
-		startServer(t, environment).stop()
+		simulation := startServer(t, environment)
+		simulatedHeightURL := simulation.getGrid().HeightURL
+		simulation.stop()
 
 		server := startServer(t, append([]string{"NOAA_FIXTURES_DIRECTORY=" + fixturesDirectory}, environment...))
 
 		grid := server.getGrid()
 		assert.Equal(t, "Replayed NOAA data", grid.ModelName)
+		assert.NotEqual(t, simulatedHeightURL, grid.HeightURL)
+		assert.Equal(t, http.StatusOK, server.Get(grid.HeightURL).Status)
 		assert.Equal(t, 1440, grid.HeightTexture.ColumnCount)
 		assert.LessOrEqual(t, len(server.getBuoyHistory("46059").Observations), 1)
 	})
