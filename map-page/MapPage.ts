@@ -16,6 +16,7 @@ const CONTEXT_RESTORE_DELAY_MS = 500;
 /** Carries out the app's messages on the visible map. */
 export class MapPage {
   private view: MapView | null = null;
+  private pendingRevealPoint: Coordinates | null = null;
   private readonly decoder = new TextureDecoder({
     onDecoded: (fields) => this.view?.setFields(fields),
     onInvalid: (id) => postToApp({ type: 'texturesInvalid', id }),
@@ -36,11 +37,16 @@ export class MapPage {
   }
 
   moveCamera(point: Coordinates, zoom: number): void {
+    this.pendingRevealPoint = null;
     if (this.view) moveCamera(this.view.basemap, this.scene, point, zoom);
   }
 
+  /** Waits for a running move, since panning would stop a flight at the wrong zoom. */
   revealPoint(point: Coordinates): void {
-    if (this.view) revealPoint(this.view.basemap, this.scene, point);
+    if (!this.view) return;
+    const { basemap } = this.view;
+    this.pendingRevealPoint = basemap.map.isMoving() ? point : null;
+    if (!this.pendingRevealPoint) revealPoint(basemap, this.scene, point);
   }
 
   async answerRequest(request: PageRequestMessage): Promise<void> {
@@ -86,7 +92,10 @@ export class MapPage {
         camera: basemap.getCamera(),
         bounds: getVisibleBounds(basemap.getProjection()),
       });
-    basemap.map.on('moveend', postCamera);
+    basemap.map.on('moveend', () => {
+      postCamera();
+      if (this.pendingRevealPoint) this.revealPoint(this.pendingRevealPoint);
+    });
     postCamera();
     listenToTaps(basemap, postToApp);
   }

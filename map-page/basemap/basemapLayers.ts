@@ -9,7 +9,7 @@ export const BASEMAP_SOURCE_ID = 'basemap';
 
 /** Sea names lie on the wave colours, which are the same in both colour schemes. */
 const SEA_LABEL_COLOR = 'rgba(255, 255, 255, 0.92)';
-const SEA_LABEL_HALO_COLOR = 'rgba(8, 36, 72, 0.5)';
+const SEA_LABEL_HALO_COLOR = 'rgba(8, 36, 72, 0.62)';
 
 /** On a smaller globe, labels near the horizon would hang into space. */
 const LABEL_MIN_ZOOM = 2;
@@ -61,7 +61,9 @@ export function createLabelLayers(colorScheme: ColorScheme): LayerSpecification[
         'text-font': getLabelFont('Medium'),
         'text-size': ['interpolate', ['linear'], ['zoom'], 3, 11.5, 8, 13, 12, 14],
         'text-variable-anchor': ['left', 'right', 'bottom', 'top'],
-        'text-radial-offset': 0.5,
+        'text-radial-offset': 0.25,
+        'text-padding': 5,
+        'icon-optional': true,
         'text-justify': 'auto',
         'icon-image': ['image', getIconId({ kind: 'place', colorScheme })],
       },

@@ -45,7 +45,6 @@ export function createInversionLayer(
       setProjectionUniforms(program, projection);
       setAtmosphereUniforms(program, colorScheme);
       setColorUniform(program, 'u_landColor', palettes[colorScheme].mapLand);
-      gl.disable(gl.DEPTH_TEST);
       gl.blendFunc(gl.ONE_MINUS_DST_ALPHA, gl.ZERO);
       gl.drawArrays(gl.TRIANGLES, 0, 3);
     },

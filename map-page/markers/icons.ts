@@ -99,7 +99,8 @@ function drawCapsule(context: Context, icon: Icon & { kind: 'buoyCapsule' }, wid
   context.stroke();
 
   context.translate(13 - width / 2, 0);
-  if (icon.state === 'selected') fillCircle(context, 6, WHITE);
+  // The ring separates the darkest colours of the scale from a dark capsule.
+  fillCircle(context, 5.5, icon.state === 'stale' ? style.fill : WHITE);
   fillCircle(context, 4.5, icon.state === 'stale' ? STALE_COLOR : icon.color);
   context.font = LABEL_FONT;
   context.fillStyle = style.text;

@@ -8,6 +8,7 @@ import {
 } from '@/geo/coordinates';
 import type { TextureSample } from '@/map/messages';
 
+import { quantizeValue } from './dequantize';
 import { getColumn, getRow, getTexelOffset, type Field, type ModelFields } from './field';
 
 /** The server's search radius for a point. */
@@ -27,7 +28,7 @@ export function sampleFields(fields: ModelFields, point: Coordinates): TextureSa
   const windTexel = findNearestTexel(fields.wind, heightTexel, WIND_SEARCH_RADIUS_METERS);
   return {
     point: { lat: heightTexel.lat, lon: heightTexel.lon },
-    hs: Number(heightTexel.values[0]!.toFixed(2)),
+    hs: quantizeValue(fields.height.layout, heightTexel.values[0]!),
     wind: windTexel && toWind(windTexel.values[0]!, windTexel.values[1]!),
   };
 }

@@ -4,6 +4,7 @@ import { toByteArray } from 'base64-js';
 import type { DataTexture, ModelTextures } from '@/map/messages';
 
 import { createField } from './createField';
+import { dequantizeField } from './dequantize';
 import type { Field, ModelFields } from './field';
 
 self.onmessage = async ({ data: textures }: MessageEvent<ModelTextures>) => {
@@ -12,6 +13,7 @@ self.onmessage = async ({ data: textures }: MessageEvent<ModelTextures>) => {
       decodeTexture(textures.height, 1),
       decodeTexture(textures.wind, 2),
     ]);
+    dequantizeField(height);
     const fields: ModelFields = { id: textures.id, height, wind };
     self.postMessage(fields, { transfer: [height.texels.buffer, wind.texels.buffer] });
   } catch (error) {

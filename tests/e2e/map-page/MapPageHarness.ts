@@ -3,8 +3,10 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import type { Coordinates } from '@/geo/coordinates';
 import type { AppMessage, Camera, MapScene, PageMessage, PageRequests } from '@/map/messages';
 
+import type { ScreenPoint } from '../../../map-page/globe/projection';
 import { createMapPageHtml } from '../../../scripts/build-map-page';
 
 type MessageOfType<Type> = Extract<PageMessage, { type: Type }>;
@@ -61,6 +63,19 @@ export class MapPageHarness {
     const reply = await this.takeMessage('reply', 'replyError');
     if (reply.type === 'replyError') throw new Error(reply.message);
     return reply.output as PageRequests[Name]['output'];
+  }
+
+  /** Taps the screen and returns what the page reports. */
+  async tap({ x, y }: ScreenPoint) {
+    await this.page.touchscreen.tap(x, y);
+    return this.takeMessage('pointTapped', 'buoyTapped', 'reportsTapped');
+  }
+
+  /** Taps the screen where there is no marker and returns the position there. */
+  async tapPoint(screenPoint: ScreenPoint): Promise<Coordinates> {
+    const message = await this.tap(screenPoint);
+    if (message.type !== 'pointTapped') throw new Error(`The tap gave ${message.type}.`);
+    return message.point;
   }
 
   /** Waits for the oldest message of one of the types and removes it from `messages`. */

@@ -1,0 +1,71 @@
+import { expect } from '@playwright/test';
+
+import type { SnapshotRequest } from '@/map/messages';
+import { palettes } from '@/ui/palette';
+import { getHeightColor } from '@/waves/heightScale';
+
+import { CENTER, countPixels, expectColor, NEVADA_DESERT, OPEN_PACIFIC, test } from './fixtures';
+import type { MapPageHarness } from './MapPageHarness';
+import { createUniformTextures } from './textures';
+
+const textures = createUniformTextures(2);
+const request: SnapshotRequest = {
+  camera: OPEN_PACIFIC,
+  width: 390,
+  height: 844,
+  pixelRatio: 1,
+  bottomInset: 0,
+  marker: null,
+};
+
+/** Replaces the map with its snapshot, so that the pixel helpers can read it. */
+async function showSnapshot(map: MapPageHarness, changes: Partial<SnapshotRequest>) {
+  const dataUrl = await map.request('snapshot', { ...request, ...changes });
+  await map.page.setContent(`<body style="margin: 0"><img src="${dataUrl}"></body>`);
+}
+
+test('has the requested size in pixels', async ({ map, page }) => {
+  await map.start(OPEN_PACIFIC, { textures });
+
+  await showSnapshot(map, { width: 360, height: 450, pixelRatio: 3 });
+
+  await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 1080);
+  await expect(page.locator('img')).toHaveJSProperty('naturalHeight', 1350);
+});
+
+test('shows waves with wind trails while the map is paused', async ({ map, page }) => {
+  await map.start(NEVADA_DESERT, { textures, isPaused: true });
+
+  await showSnapshot(map, {});
+
+  const seaFraction = (await countPixels(page, getHeightColor(2), CENTER, 100)) / 100 ** 2;
+  expect(seaFraction).toBeGreaterThan(0.3);
+  expect(seaFraction).toBeLessThan(0.95);
+});
+
+test('leaves out report blobs', async ({ map, page }) => {
+  const reports = [{ id: 'report', ...NEVADA_DESERT, ageFraction: 0 }];
+  await map.start(NEVADA_DESERT, { textures, reports });
+
+  await showSnapshot(map, { camera: NEVADA_DESERT });
+
+  await expectColor(page, palettes.light.mapLand, CENTER, 40);
+});
+
+test('centres its marker above the bottom inset', async ({ map, page }) => {
+  await map.start(NEVADA_DESERT, { textures });
+
+  await showSnapshot(map, { marker: OPEN_PACIFIC, bottomInset: 300 });
+
+  await expectColor(page, palettes.light.text, { x: CENTER.x, y: CENTER.y - 150 });
+});
+
+test('leaves the visible map where it is', async ({ map, page }) => {
+  await map.start(NEVADA_DESERT, { textures });
+  await map.takeMessage('cameraChanged');
+
+  await map.request('snapshot', request);
+
+  await expectColor(page, palettes.light.mapLand);
+  expect(map.messages.map(({ type }) => type)).not.toContain('cameraChanged');
+});
