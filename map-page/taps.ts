@@ -8,7 +8,7 @@ import type { Basemap } from './basemap/Basemap';
 import { toCoordinates, unprojectPoint, type ScreenPoint } from './globe/projection';
 
 /** A tap is reported once no second tap has begun within this time. */
-const DOUBLE_TAP_TIMEOUT_MS = 250;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 const TOUCH_TARGET_SIZE = 44;
 /** Tiles end here; the map fills the rest of Antarctica without features. */
 const SOUTHERN_TILE_LIMIT = -85.05;

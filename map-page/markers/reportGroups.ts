@@ -1,10 +1,14 @@
-import { getDistanceMeters, type Coordinates } from '@/geo/coordinates';
+import {
+  getDistanceMeters,
+  METERS_PER_DEGREE,
+  toRadians,
+  type Coordinates,
+} from '@/geo/coordinates';
 import type { ReportMarker } from '@/map/messages';
 
 import { getGlobeRadius } from '../globe/projection';
 
 const BLOB_RADIUS_METERS = 750;
-const EARTH_RADIUS_METERS = 6_371_008.8;
 export const MIN_BLOB_RADIUS_PIXELS = 15;
 
 /** Overlapping reports, drawn as one blob with the position and age of the newest. */
@@ -16,7 +20,7 @@ export interface ReportGroup extends Coordinates {
 
 /** Returns the radius, in pixels, of 750 m on the ground. */
 export function getTrueBlobRadius(lat: number, zoom: number): number {
-  return (BLOB_RADIUS_METERS / EARTH_RADIUS_METERS) * getGlobeRadius({ lat, zoom });
+  return toRadians(BLOB_RADIUS_METERS / METERS_PER_DEGREE) * getGlobeRadius({ lat, zoom });
 }
 
 /** `reports` are newest first. No two of the returned groups overlap at `zoom`. */

@@ -1,4 +1,5 @@
 import {
+  METERS_PER_DEGREE,
   rankByDistance,
   toDegrees,
   toRadians,
@@ -15,7 +16,6 @@ import { getColumn, getRow, getTexelOffset, type Field, type ModelFields } from 
 const SEARCH_RADIUS_METERS = 35_000;
 /** The wind texture is coarser, so its nearest texel can be a whole cell from a coastal point. */
 const WIND_SEARCH_RADIUS_METERS = 80_000;
-const METERS_PER_DEGREE = 111_195;
 
 interface Texel extends Coordinates {
   values: Float32Array;

@@ -1,3 +1,5 @@
+import { rgb } from 'd3-color';
+
 export interface Program {
   gl: WebGL2RenderingContext;
   handle: WebGLProgram;
@@ -47,8 +49,7 @@ function compileShader(gl: WebGL2RenderingContext, type: GLenum, source: string)
   return shader;
 }
 
-/** `hexColor` has the form `#RRGGBB`. */
-export function setColorUniform({ gl, getUniform }: Program, name: string, hexColor: string): void {
-  const channels = [1, 3, 5].map((start) => parseInt(hexColor.slice(start, start + 2), 16) / 255);
-  gl.uniform3fv(getUniform(name), channels);
+export function setColorUniform({ gl, getUniform }: Program, name: string, color: string): void {
+  const { r, g, b } = rgb(color);
+  gl.uniform3f(getUniform(name), r / 255, g / 255, b / 255);
 }

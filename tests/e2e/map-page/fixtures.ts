@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { rgb } from 'd3-color';
 import { PNG } from 'pngjs';
 
 import { MapPageHarness } from './MapPageHarness';
@@ -37,12 +38,9 @@ export async function readPixels(page: Page, center = CENTER, size = 1): Promise
   ]);
 }
 
-/** `cssColor` is `#RRGGBB` or `rgb(r, g, b)`. */
-export function isColor(pixel: number[], cssColor: string): boolean {
-  const channels = cssColor.startsWith('#')
-    ? cssColor.match(/\w\w/g)!.map((hex) => parseInt(hex, 16))
-    : cssColor.match(/\d+/g)!.map(Number);
-  return channels.every((channel, index) => Math.abs(channel - pixel[index]!) <= COLOR_TOLERANCE);
+function isColor(pixel: number[], cssColor: string): boolean {
+  const { r, g, b } = rgb(cssColor);
+  return [r, g, b].every((channel, index) => Math.abs(channel - pixel[index]!) <= COLOR_TOLERANCE);
 }
 
 export async function countPixels(page: Page, cssColor: string, center = CENTER, size = 100) {
