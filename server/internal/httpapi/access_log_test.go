@@ -15,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"offing/server/internal/metrics"
+	"offing/server/internal/wavemodel"
 )
 
 // captureLogEntry requests target from a router with one route, and returns the request's log line.
@@ -50,4 +51,11 @@ func TestPanicIsLoggedWithItsStackAndWithoutItsValue(t *testing.T) {
 	assert.EqualValues(t, http.StatusInternalServerError, entry["status"])
 	assert.Contains(t, entry["error"], t.Name())
 	assert.NotContains(t, entry["error"], "36.951234")
+}
+
+func TestServerFaultIsLoggedWithItsCause(t *testing.T) {
+	entry := captureLogEntry(t, "/buoys/46042/obs", func(c *gin.Context) { respondWithError(c, wavemodel.ErrCorrupt) })
+
+	assert.Equal(t, "ERROR", entry["level"])
+	assert.Equal(t, wavemodel.ErrCorrupt.Error(), entry["error"])
 }

@@ -26,8 +26,8 @@ func (e invalidFieldError) Error() string {
 	return e.field + " " + e.reason
 }
 
-// respondWithError ends the request with the problem that err maps to. An error that is not in
-// problemTable is logged, so its text must not hold a position or a secret.
+// respondWithError ends the request with the problem that err maps to. The error of a 5xx is
+// logged, so its text must not hold a position or a secret.
 func respondWithError(c *gin.Context, err error) {
 	// Any error can end with the next ingest or report, so no cache may keep one.
 	c.Header("Cache-Control", cacheNever)
@@ -35,8 +35,9 @@ func respondWithError(c *gin.Context, err error) {
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}
-	problem, isExpected := mapErrorToProblem(err)
-	if !isExpected {
+	problem := mapErrorToProblem(err)
+	// no_grid is the normal state until the first ingest.
+	if problem.Status >= http.StatusInternalServerError && problem.Code != ProblemCodeNoGrid {
 		_ = c.Error(err)
 	}
 	problem.Title = http.StatusText(problem.Status)
@@ -44,18 +45,18 @@ func respondWithError(c *gin.Context, err error) {
 	c.AbortWithStatusJSON(problem.Status, problem)
 }
 
-func mapErrorToProblem(err error) (problem Problem, isExpected bool) {
+func mapErrorToProblem(err error) Problem {
 	if invalid, ok := errors.AsType[invalidFieldError](err); ok {
 		return Problem{
 			Status: http.StatusBadRequest,
 			Code:   ProblemCodeInvalidRequest,
 			Detail: invalid.Error() + ".",
 			Field:  &invalid.field,
-		}, true
+		}
 	}
 	for _, mapping := range problemTable {
 		if errors.Is(err, mapping.err) {
-			return Problem{Status: mapping.status, Code: mapping.code, Detail: mapping.detail}, true
+			return Problem{Status: mapping.status, Code: mapping.code, Detail: mapping.detail}
 		}
 	}
 	if isDatabaseUnavailable(err) {
@@ -63,13 +64,13 @@ func mapErrorToProblem(err error) (problem Problem, isExpected bool) {
 			Status: http.StatusServiceUnavailable,
 			Code:   ProblemCodeUnavailable,
 			Detail: "The database is unavailable.",
-		}, false
+		}
 	}
 	return Problem{
 		Status: http.StatusInternalServerError,
 		Code:   ProblemCodeInternalError,
 		Detail: "The server could not complete the request.",
-	}, false
+	}
 }
 
 // isDatabaseUnavailable reports whether err is a lost connection or a timeout. The database is the

@@ -22,14 +22,14 @@ func TestLostDatabaseConnectionIsUnavailable(t *testing.T) {
 		io.ErrUnexpectedEOF,
 		context.DeadlineExceeded,
 	} {
-		problem, _ := mapErrorToProblem(fmt.Errorf("list reports: %w", err))
+		problem := mapErrorToProblem(fmt.Errorf("list reports: %w", err))
 
 		assert.Equal(t, ProblemCodeUnavailable, problem.Code, "for %v", err)
 	}
 }
 
 func TestQueryDefectIsAnInternalError(t *testing.T) {
-	problem, _ := mapErrorToProblem(&pgconn.PgError{Code: "42601", Message: "syntax error"})
+	problem := mapErrorToProblem(&pgconn.PgError{Code: "42601", Message: "syntax error"})
 
 	assert.Equal(t, ProblemCodeInternalError, problem.Code)
 }
