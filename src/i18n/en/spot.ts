@@ -1,0 +1,3 @@
+export const spot = {
+  title: { off: 'Off {{name}}', near: 'Near {{name}}', unnamed: 'Spot' },
+} as const;
