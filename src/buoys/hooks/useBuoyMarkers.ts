@@ -1,13 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { useFormatter } from '@/format/useFormatter';
 import type { BuoyMarker } from '@/map/messages';
-import { useServices } from '@/platform/services';
 
-import { getBuoyListQuery } from '../buoyQueries';
+import { useBuoys } from './useBuoys';
 
 export function useBuoyMarkers(): BuoyMarker[] {
-  const { data: buoys } = useQuery(getBuoyListQuery(useServices()));
+  const { buoys } = useBuoys();
   const { formatHeight } = useFormatter();
   return (buoys ?? []).map(({ id, lat, lon, isStale, latestObservation: { wvht } }) => ({
     id,
