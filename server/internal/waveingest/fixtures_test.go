@@ -48,15 +48,6 @@ func decodeAndPublish(tb testing.TB, directory string, content []byte, step wave
 	wavemodeltest.PublishLayer(tb, directory, data)
 }
 
-func newHandler(tb testing.TB, store *wavemodel.Store, logger *slog.Logger) http.Handler {
-	tb.Helper()
-	handler, err := httpapi.NewHandler(httpapi.Dependencies{
-		Logger: logger, Now: func() time.Time { return globalStep.ValidTime }, Model: store,
-	})
-	require.NoError(tb, err)
-	return handler
-}
-
 func assertOptionalInDelta(t *testing.T, expected, actual *float64, delta float64) {
 	t.Helper()
 	require.Equal(t, expected == nil, actual == nil)
@@ -95,7 +86,8 @@ func TestRealGlobalStep(t *testing.T) {
 	store := wavemodeltest.NewStore(t)
 	decodeAndPublish(t, store.Directory, gribtest.ReadFixture(t, gribtest.GlobalFixture), globalStep, wavemodel.WaveLayer, 2)
 	require.NoError(t, store.Refresh())
-	handler := newHandler(t, store.Store, slog.New(slog.DiscardHandler))
+	handler, err := httpapi.NewHandler(httpapi.Dependencies{Logger: slog.New(slog.DiscardHandler), Now: time.Now, Model: store.Store})
+	require.NoError(t, err)
 	getCell := func(t *testing.T, latitude, longitude float64) apitest.Response {
 		t.Helper()
 		return apitest.NewClient(t, handler).Get(fmt.Sprintf("/cell?lat=%g&lon=%g", latitude, longitude))
