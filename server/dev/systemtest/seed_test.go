@@ -26,16 +26,16 @@ import (
 
 const seededDeleteToken = "benchmark-delete-token-of-32-chars"
 
-// seedForecast publishes the real global step for every hour of the older cycle's 5-day forecast.
+// seedForecast publishes the real global step as each step of the older cycle's forecast.
 // Decoding it once saves the minutes that a worker would need.
-func seedForecast(b *testing.B, gridDirectory string) {
+func seedForecast(b *testing.B, gridDirectory string, horizonHours int) {
 	b.Helper()
 	step := wavemodel.StepID{CycleTime: olderCycleTime, ValidTime: olderCycleTime}
 	content := slices.Concat(gribtest.Restamp(gribtest.ReadFixture(b, gribtest.GlobalFixture), olderCycleTime, 0)...)
 	waves, err := waveingest.DecodeLayer(b.Context(), content, step, wavemodel.WaveLayer, runtime.GOMAXPROCS(0))
 	require.NoError(b, err)
 
-	for hour := range 121 {
+	for hour := range horizonHours + 1 {
 		waves.Step.ValidTime = startTime.Truncate(time.Hour).Add(time.Duration(hour) * time.Hour)
 		if hour > 48 && waves.Step.ValidTime.Hour()%3 != 0 {
 			continue

@@ -8,18 +8,16 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/prometheus/client_golang/prometheus"
 	"golang.org/x/sync/errgroup"
 
 	"offing/server/internal/buoy"
 	"offing/server/internal/config"
-	"offing/server/internal/database"
 	"offing/server/internal/httpapi"
 	"offing/server/internal/httpserver"
 	"offing/server/internal/metrics"
 	"offing/server/internal/report"
-	"offing/server/internal/wavemodel"
+	"offing/server/internal/storage"
 )
 
 const modelName = "NOAA GFS-Wave"
@@ -39,23 +37,17 @@ type API struct {
 
 	settings config.API
 	options  Options
-	pool     *pgxpool.Pool
-	model    *wavemodel.Store
+	storage  storage.Storage
 	registry *prometheus.Registry
 }
 
 // Open builds the handler. It succeeds while the database is down or the grid directory is empty.
 func Open(ctx context.Context, settings config.API, options Options) (*API, error) {
-	pool, err := database.Open(ctx, settings.DatabaseURL)
+	stores, err := storage.Open(ctx, settings.Shared, options.Logger)
 	if err != nil {
 		return nil, err
 	}
-	model, err := wavemodel.OpenStore(settings.GridDirectory, options.Logger)
-	if err != nil {
-		pool.Close()
-		return nil, err
-	}
-	api := &API{settings: settings, options: options, pool: pool, model: model, registry: metrics.NewRegistry()}
+	api := &API{settings: settings, options: options, storage: stores, registry: metrics.NewRegistry()}
 	if api.Handler, err = httpapi.NewHandler(api.buildDependencies()); err != nil {
 		api.Close()
 		return nil, err
@@ -64,18 +56,18 @@ func Open(ctx context.Context, settings config.API, options Options) (*API, erro
 }
 
 func (a *API) buildDependencies() httpapi.Dependencies {
-	buoys := buoy.NewStore(a.pool, a.options.Now)
-	weather := report.WeatherSources{Stations: buoys, Model: a.model, Logger: a.options.Logger}
+	buoys := buoy.NewStore(a.storage.Pool, a.options.Now)
+	weather := report.WeatherSources{Stations: buoys, Model: a.storage.Model, Logger: a.options.Logger}
 	return httpapi.Dependencies{
 		Logger:             a.options.Logger,
 		MetricsRegisterer:  a.registry,
 		Now:                a.options.Now,
 		TrustedProxies:     a.settings.TrustedProxies,
-		Model:              a.model,
+		Model:              a.storage.Model,
 		ModelName:          cmp.Or(a.options.SimulatedModelName, modelName),
 		IsModelSimulated:   a.options.SimulatedModelName != "",
 		Buoys:              buoys,
-		Reports:            report.NewService(a.pool, weather, a.options.Now),
+		Reports:            report.NewService(a.storage.Pool, weather, a.options.Now),
 		ReportAddressLimit: report.NewAddressLimit(a.settings.ReportRateLimitPerIP),
 	}
 }
@@ -92,6 +84,5 @@ func (a *API) Run(ctx context.Context) error {
 
 // Close releases the resources after the last request.
 func (a *API) Close() {
-	a.model.Close()
-	a.pool.Close()
+	a.storage.Close()
 }

@@ -28,7 +28,7 @@ func (w *Worker) buildJobs() ([]*job, error) {
 	if err != nil {
 		return nil, err
 	}
-	buoys := buoy.NewStore(w.pool, w.options.Now)
+	buoys := buoy.NewStore(w.storage.Pool, w.options.Now)
 	poller := buoy.NewPoller(ndbc.NewClient(w.settings.NDBCBaseURL), buoys, w.options.Logger)
 
 	estimatesJob := &job{
@@ -37,10 +37,10 @@ func (w *Worker) buildJobs() ([]*job, error) {
 		timeout:  5 * time.Minute,
 		run: func(ctx context.Context) error {
 			// The model job may have published a step since the store last polled.
-			if err := w.model.Refresh(); err != nil {
+			if err := w.storage.Model.Refresh(); err != nil {
 				return err
 			}
-			return buoys.UpdateModelEstimates(ctx, w.model)
+			return buoys.UpdateModelEstimates(ctx, w.storage.Model)
 		},
 	}
 	return []*job{
@@ -51,7 +51,7 @@ func (w *Worker) buildJobs() ([]*job, error) {
 			name:     "report-expiry",
 			schedule: "*/5 * * * *",
 			timeout:  time.Minute,
-			run:      func(ctx context.Context) error { return report.DeleteExpired(ctx, w.pool, w.options.Now()) },
+			run:      func(ctx context.Context) error { return report.DeleteExpired(ctx, w.storage.Pool, w.options.Now()) },
 		},
 	}, nil
 }

@@ -6,14 +6,12 @@ import (
 	"log/slog"
 	"time"
 
-	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/prometheus/client_golang/prometheus"
 	"golang.org/x/sync/errgroup"
 
 	"offing/server/internal/config"
-	"offing/server/internal/database"
 	"offing/server/internal/metrics"
-	"offing/server/internal/wavemodel"
+	"offing/server/internal/storage"
 )
 
 // Options is what a Worker takes from its process rather than from the environment.
@@ -27,24 +25,18 @@ type Options struct {
 type Worker struct {
 	settings  config.Worker
 	options   Options
-	pool      *pgxpool.Pool
-	model     *wavemodel.Store
+	storage   storage.Storage
 	registry  *prometheus.Registry
 	scheduler *scheduler
 }
 
 // Open prepares the jobs. It succeeds while the database or NOAA is down.
 func Open(ctx context.Context, settings config.Worker, options Options) (*Worker, error) {
-	pool, err := database.Open(ctx, settings.DatabaseURL)
+	stores, err := storage.Open(ctx, settings.Shared, options.Logger)
 	if err != nil {
 		return nil, err
 	}
-	model, err := wavemodel.OpenStore(settings.GridDirectory, options.Logger)
-	if err != nil {
-		pool.Close()
-		return nil, err
-	}
-	worker := &Worker{settings: settings, options: options, pool: pool, model: model, registry: metrics.NewRegistry()}
+	worker := &Worker{settings: settings, options: options, storage: stores, registry: metrics.NewRegistry()}
 	jobs, err := worker.buildJobs()
 	if err == nil {
 		worker.scheduler, err = newScheduler(jobs, worker.registry, options.Logger)
@@ -73,6 +65,5 @@ func (w *Worker) TriggerJobs() {
 
 // Close releases the resources after Run has returned.
 func (w *Worker) Close() {
-	w.model.Close()
-	w.pool.Close()
+	w.storage.Close()
 }
