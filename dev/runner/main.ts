@@ -9,6 +9,11 @@ import { findMissingPrerequisite } from './prerequisites';
 import { startPreviewServer } from './previewServer';
 
 const SERVER_BINARY = resolve('.data/bin/development-server');
+const EXPO_CLI_ARGUMENTS = [
+  '--require',
+  './dev/runner/node20Polyfill.cjs',
+  'node_modules/expo/bin/cli',
+];
 const POLL_INTERVAL_MS = 250;
 
 const config = readRunnerConfig();
@@ -48,9 +53,13 @@ async function main() {
   });
   if (!(await waitUntilServing(`${config.localApiUrl}/readyz`))) return;
 
-  const metro = runProcess(resolve('node_modules/.bin/expo'), ['start', '--go', '--port', String(config.metroPort)], {
-    env: { ...process.env, EXPO_PUBLIC_API_URL: config.phoneApiUrl },
-  });
+  const metro = runProcess(
+    process.execPath,
+    [...EXPO_CLI_ARGUMENTS, 'start', '--go', '--port', String(config.metroPort)],
+    {
+      env: { ...process.env, EXPO_PUBLIC_API_URL: config.phoneApiUrl },
+    },
+  );
   if (!(await waitUntilServing(`http://localhost:${config.metroPort}/status`))) return;
 
   const previewServer = await startPreviewServer(config);

@@ -12,6 +12,8 @@ const PREREQUISITES = [
 
 /** Returns one line that names the first missing prerequisite, or null. */
 export function findMissingPrerequisite(): string | null {
-  const missing = PREREQUISITES.find((item) => spawnSync(item.command, item.arguments).status !== 0);
+  const missing = PREREQUISITES.find(
+    (item) => spawnSync(item.command, item.arguments).status !== 0,
+  );
   return missing ? `${missing.problem} See "Prerequisites" in README.md.` : null;
 }

@@ -9,7 +9,9 @@ import { advanceTime, launchApp } from '../support/launchApp';
 const MINUTE_MS = 60_000;
 
 function setAppState(state: string) {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([type]) => type === 'change');
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.filter(([type]) => type === 'change');
   return act(async () => listeners.forEach(([, listener]) => listener(state)));
 }
 
@@ -31,7 +33,9 @@ test('the first launch asks for no permission', async () => {
 
 test('simulated data is labelled', async () => {
   const phone = createFakePhone();
-  phone.api.setHandler('GET /grid', () => createGrid(undefined, { isSimulated: true, modelName: 'Simulated ocean' }));
+  phone.api.setHandler('GET /grid', () =>
+    createGrid(undefined, { isSimulated: true, modelName: 'Simulated ocean' }),
+  );
   await launchApp(phone);
 
   expect(await screen.findByText('Simulated ocean')).toBeOnTheScreen();
@@ -110,7 +114,9 @@ test('a failed texture download keeps the previous step, also after a relaunch',
   const phone = createFakePhone();
   await launchApp(phone);
   phone.api.setHandler('GET /grid', () => createGrid(getValidTime(1)));
-  phone.api.setHandler('GET /textures/:cycle/:hour/:name', () => createProblemResponse(404, 'not_found'));
+  phone.api.setHandler('GET /textures/:cycle/:hour/:name', () =>
+    createProblemResponse(404, 'not_found'),
+  );
   await advanceTime(27 * MINUTE_MS);
 
   await launchApp(phone);
@@ -123,7 +129,9 @@ test('old model data on a reachable server is labelled with its age', async () =
   phone.api.setHandler('GET /grid', () => createGrid(getValidTime(-5)));
   await launchApp(phone);
 
-  expect(await screen.findByText('No newer forecast yet – these waves are from 5 h ago')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('No newer forecast yet – these waves are from 5 h ago'),
+  ).toBeOnTheScreen();
 });
 
 test('a first launch offline says so and loads on reconnect without a tap', async () => {

@@ -14,7 +14,14 @@ export function createFakeApi() {
     ['GET /grid', ({ url }) => createGrid(url.searchParams.get('time') ?? undefined)],
     ['GET /textures/:cycle/:hour/:name', ({ url }) => new Response(url.pathname)],
     ['GET /cell', () => createCell()],
-    ['GET /forecast', () => ({ steps: Array.from({ length: 49 }, (_, index) => createCell({ validTime: getValidTime(index) })) })],
+    [
+      'GET /forecast',
+      () => ({
+        steps: Array.from({ length: 49 }, (_, index) =>
+          createCell({ validTime: getValidTime(index) }),
+        ),
+      }),
+    ],
     ['GET /buoys', () => ({ buoys: [] })],
     ['GET /reports', () => ({ reports: [], serverTime: new Date().toISOString() })],
   ]);
@@ -27,7 +34,8 @@ export function createFakeApi() {
     /** `route` is a method and a path with `:name` placeholders, such as "GET /reports/:id". */
     setHandler: (route: string, handler: Handler) => void handlers.set(route, handler),
 
-    countRequests: (prefix: string) => api.requests.filter((line) => line.startsWith(prefix)).length,
+    countRequests: (prefix: string) =>
+      api.requests.filter((line) => line.startsWith(prefix)).length,
 
     async fetch(request: Request): Promise<Response> {
       const url = new URL(request.url);
@@ -36,9 +44,13 @@ export function createFakeApi() {
 
       const [, handler] =
         [...handlers].find(([route]) =>
-          new RegExp(`^${route.replace(/:\w+/g, '[^/]+')}$`).test(`${request.method} ${url.pathname}`),
+          new RegExp(`^${route.replace(/:\w+/g, '[^/]+')}$`).test(
+            `${request.method} ${url.pathname}`,
+          ),
         ) ?? [];
-      const result = handler ? await handler({ url, request }) : createProblemResponse(404, 'not_found');
+      const result = handler
+        ? await handler({ url, request })
+        : createProblemResponse(404, 'not_found');
       return result instanceof Response ? result : Response.json(result);
     },
   };

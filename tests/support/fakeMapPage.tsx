@@ -14,7 +14,8 @@ export function createFakeMapPage() {
     /** The output for each page request. */
     replies: { snapshot: 'data:image/jpeg;base64,', sampleTextures: null } as Record<string, any>,
 
-    emit: (message: PageMessage) => act(async () => currentProps.onMessage(JSON.stringify(message))),
+    emit: (message: PageMessage) =>
+      act(async () => currentProps.onMessage(JSON.stringify(message))),
     terminateProcess: () => act(async () => currentProps.onProcessTerminated()),
 
     WebPage({ ref, ...props }: WebPageProps) {
@@ -33,7 +34,11 @@ export function createFakeMapPage() {
     if (message.type === 'start') page.scene = message.scene;
     if (message.type === 'updateScene') page.scene = { ...page.scene!, ...message.changes };
     if (message.type === 'request') {
-      const reply = { type: 'reply', requestId: message.requestId, output: page.replies[message.name] };
+      const reply = {
+        type: 'reply',
+        requestId: message.requestId,
+        output: page.replies[message.name],
+      };
       currentProps.onMessage(JSON.stringify(reply));
     }
   }

@@ -62,7 +62,8 @@ export function createFakePhone() {
       },
       assets: {
         ...fileAssetReader,
-        readBytes: async (name) => (name === 'mapPage' ? new Uint8Array() : fileAssetReader.readBytes(name)),
+        readBytes: async (name) =>
+          name === 'mapPage' ? new Uint8Array() : fileAssetReader.readBytes(name),
       },
       openCacheDirectory: (name) => getOrCreate(directories, name, createMemoryDirectory),
       openDatabase: (name) => getOrCreate(databases, name, createMemoryDatabase),

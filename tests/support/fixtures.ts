@@ -5,7 +5,9 @@ export const NOW = new Date('2027-02-20T14:04:00Z');
 
 /** The valid time that lies `hourCount` hours after the current step. */
 export function getValidTime(hourCount: number): string {
-  return new Date(Date.parse('2027-02-20T14:00:00Z') + hourCount * 3_600_000).toISOString().replace('.000', '');
+  return new Date(Date.parse('2027-02-20T14:00:00Z') + hourCount * 3_600_000)
+    .toISOString()
+    .replace('.000', '');
 }
 
 export function createGrid(validTime = getValidTime(0), overrides: Partial<Grid> = {}): Grid {
@@ -18,8 +20,24 @@ export function createGrid(validTime = getValidTime(0), overrides: Partial<Grid>
     availableTimes: Array.from({ length: 13 }, (_, index) => getValidTime(index)),
     heightUrl: `${directory}/height.png`,
     windUrl: `${directory}/wind.png`,
-    heightTexture: { columnCount: 1440, rowCount: 721, west: 0, north: 90, spacingDegrees: 0.25, scale: 0.1, offset: -0.1 },
-    windTexture: { columnCount: 720, rowCount: 361, west: 0, north: 90, spacingDegrees: 0.5, scale: 0.5, offset: -64 },
+    heightTexture: {
+      columnCount: 1440,
+      rowCount: 721,
+      west: 0,
+      north: 90,
+      spacingDegrees: 0.25,
+      scale: 0.1,
+      offset: -0.1,
+    },
+    windTexture: {
+      columnCount: 720,
+      rowCount: 361,
+      west: 0,
+      north: 90,
+      spacingDegrees: 0.5,
+      scale: 0.5,
+      offset: -64,
+    },
     ...overrides,
   };
 }
@@ -47,8 +65,20 @@ export function createObservation(overrides: Partial<BuoyObservation> = {}): Buo
   return {
     buoyId: '46026',
     time: '2027-02-20T13:50:00Z',
-    wvht: 2.3, dpd: 8, mwd: 302, wtmp: 16.1, atmp: 12.4, wspd: 10.8, wdir: 320, gst: 13.9,
-    swh: 1.4, swp: 13, swd: 292.5, wwh: 1.8, wwp: 7, wwd: 315,
+    wvht: 2.3,
+    dpd: 8,
+    mwd: 302,
+    wtmp: 16.1,
+    atmp: 12.4,
+    wspd: 10.8,
+    wdir: 320,
+    gst: 13.9,
+    swh: 1.4,
+    swp: 13,
+    swd: 292.5,
+    wwh: 1.8,
+    wwp: 7,
+    wwd: 315,
     ...overrides,
   };
 }
@@ -79,7 +109,17 @@ export function createReport(overrides: Partial<Report> = {}): Report {
     shape: 'walled',
     crowd: 'few',
     note: null,
-    weather: { airTempC: 11, windSpeed: 2, windDir: 45, sky: 'clear', source: 'model', stationName: null, hs: 1.8, tp: 10, dir: 308 },
+    weather: {
+      airTempC: 11,
+      windSpeed: 2,
+      windDir: 45,
+      sky: 'clear',
+      source: 'model',
+      stationName: null,
+      hs: 1.8,
+      tp: 10,
+      dir: 308,
+    },
     ...overrides,
   };
 }

@@ -9,7 +9,12 @@ export function createMemoryDirectory(): FileDirectory {
     readText: async (name) => files.get(name)?.text ?? null,
     writeText: async (name, text) => void files.set(name, { text, modifiedAt: Date.now() }),
     remove: async (name) => void files.delete(name),
-    list: async () => [...files].map(([name, { text, modifiedAt }]) => ({ name, byteCount: text.length, modifiedAt })),
+    list: async () =>
+      [...files].map(([name, { text, modifiedAt }]) => ({
+        name,
+        byteCount: text.length,
+        modifiedAt,
+      })),
   };
 }
 
@@ -18,10 +23,17 @@ export async function createMemoryDatabase(): Promise<SqlDatabase> {
   const database = new (await initSqlJs()).Database();
   return {
     execAsync: async (statements) => void database.exec(statements),
-    runAsync: async (statement, parameters) => ({ changes: database.run(statement, parameters).getRowsModified() }),
+    runAsync: async (statement, parameters) => ({
+      changes: database.run(statement, parameters).getRowsModified(),
+    }),
     async getAllAsync<Row>(statement: string, parameters: SqlValue[]) {
-      const [{ columns, values } = { columns: [], values: [] }] = database.exec(statement, parameters);
-      return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])) as Row);
+      const [{ columns, values } = { columns: [], values: [] }] = database.exec(
+        statement,
+        parameters,
+      );
+      return values.map(
+        (row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])) as Row,
+      );
     },
   };
 }

@@ -35,7 +35,8 @@ export class App {
       }
       window.mapMessages = [];
       window.addEventListener('message', ({ data }) => {
-        if (typeof data === 'string' && data.startsWith('{')) window.mapMessages.push(JSON.parse(data));
+        if (typeof data === 'string' && data.startsWith('{'))
+          window.mapMessages.push(JSON.parse(data));
       });
     }, items);
     await this.page.goto(path);
@@ -45,7 +46,10 @@ export class App {
   async setControls(changes: Partial<PreviewControls>) {
     await this.page.evaluate(
       ([key, values]) => {
-        localStorage.setItem(key, JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), ...values }));
+        localStorage.setItem(
+          key,
+          JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), ...values }),
+        );
         window.dispatchEvent(new StorageEvent('storage'));
       },
       [CONTROLS_STORAGE_KEY, changes] as const,
@@ -53,12 +57,19 @@ export class App {
   }
 
   /** The messages that the map page has sent since the launch. */
-  getMapMessages<Type extends PageMessage['type']>(type: Type): Promise<Extract<PageMessage, { type: Type }>[]> {
-    return this.page.evaluate((name) => window.mapMessages.filter((message) => message.type === name), type);
+  getMapMessages<Type extends PageMessage['type']>(
+    type: Type,
+  ): Promise<Extract<PageMessage, { type: Type }>[]> {
+    return this.page.evaluate(
+      (name) => window.mapMessages.filter((message) => message.type === name),
+      type,
+    );
   }
 
   async waitForWaves() {
-    await expect.poll(async () => (await this.getMapMessages('texturesDrawn')).length, { timeout: 90_000 }).toBeGreaterThan(0);
+    await expect
+      .poll(async () => (await this.getMapMessages('texturesDrawn')).length, { timeout: 90_000 })
+      .toBeGreaterThan(0);
   }
 
   /** Taps the camera's centre, which lies between the header and the legend. */
@@ -80,7 +91,12 @@ export class App {
   }
 
   async advanceServerClock(seconds: number) {
-    await expect(await this.page.request.post('/api/dev/clock/advance', { data: { seconds }, timeout: 120_000 })).toBeOK();
+    await expect(
+      await this.page.request.post('/api/dev/clock/advance', {
+        data: { seconds },
+        timeout: 120_000,
+      }),
+    ).toBeOK();
   }
 }
 
