@@ -1,7 +1,9 @@
 import { savedCameraStore } from '@/map/mapStore';
+import { hiddenReportsStore } from '@/reports/hiddenReportsStore';
+import { knownReportsStore } from '@/reports/knownReportsStore';
 import { settingsStore } from '@/settings/settingsStore';
 
-const PERSISTED_STORES = [savedCameraStore, settingsStore];
+const PERSISTED_STORES = [savedCameraStore, knownReportsStore, hiddenReportsStore, settingsStore];
 
 /** A store that cannot be read runs on its defaults and leaves the stored document untouched. */
 export async function loadPersistedStores(): Promise<void> {

@@ -1,7 +1,8 @@
 import { router, useSegments } from 'expo-router';
 
 import type { MapEvent } from '@/map/components/MapView';
-import { getBuoyHref, getReportHref, getSpotHref, type DetailHref } from '@/map/sheetLinks';
+import { getBuoyHref, getSpotHref, type DetailHref } from '@/map/sheetLinks';
+import { getReportGroupHref } from '@/reports/reportLinks';
 import { playSelectionHaptic } from '@/ui/haptics';
 import type { WaveLayerState } from '@/waves/hooks/useWaveLayer';
 
@@ -24,7 +25,7 @@ export function useMapEvents(waveLayer: WaveLayerState): (event: MapEvent) => vo
       case 'buoyTapped':
         return openDetail(getBuoyHref(event.id));
       case 'reportsTapped':
-        return event.ids[0] && openDetail(getReportHref(event.ids[0]));
+        return event.ids[0] && openDetail(getReportGroupHref(event.ids[0], event.ids));
       case 'texturesInvalid':
         return waveLayer.reloadTextures();
     }

@@ -5,6 +5,7 @@ import { format } from './format';
 import { location } from './location';
 import { map } from './map';
 import { nearYou } from './nearYou';
+import { reports } from './reports';
 import { spot } from './spot';
 import { waves } from './waves';
 
@@ -16,6 +17,7 @@ export const en = {
   location,
   map,
   nearYou,
+  reports,
   spot,
   waves,
 } as const;

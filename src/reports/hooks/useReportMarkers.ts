@@ -1,21 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
-import { millisecondsInDay } from 'date-fns/constants';
+import { useSnapshot } from 'valtio';
 
-import { unwrapResponse, useApiClient } from '@/api/client';
+import { mapStore } from '@/map/mapStore';
 import type { ReportMarker } from '@/map/messages';
 
+import { getCellPoint } from '../descriptors';
+import { useServerNow } from './useServerNow';
+import { useVisibleReports } from './useVisibleReports';
+
 export function useReportMarkers(): ReportMarker[] {
-  const api = useApiClient();
-  const { data } = useQuery({
-    queryKey: ['reports'],
-    queryFn: () =>
-      unwrapResponse(api.GET('/reports', { params: { query: { bbox: '-180,-90,180,90' } } })),
+  const reports = useVisibleReports(useSnapshot(mapStore).view?.bounds ?? null);
+  const serverTime = useServerNow().getTime();
+
+  return reports.map((report) => {
+    const createdAt = Date.parse(report.createdAt);
+    const ageFraction = (serverTime - createdAt) / (Date.parse(report.expiresAt) - createdAt);
+    return { id: report.id, ...getCellPoint(report), ageFraction: Math.max(0, ageFraction) };
   });
-  return (data?.reports ?? []).map(({ id, cellLat, cellLon, createdAt }) => ({
-    id,
-    lat: cellLat,
-    lon: cellLon,
-    ageFraction:
-      (Date.parse(data?.serverTime ?? createdAt) - Date.parse(createdAt)) / millisecondsInDay,
-  }));
 }

@@ -1,0 +1,33 @@
+export const reports = {
+  title: '{{size}}, {{surface}}',
+  size: {
+    flat: 'Flat',
+    ankle: 'Ankle',
+    knee: 'Knee',
+    waist: 'Waist',
+    chest: 'Chest',
+    head: 'Head',
+    overhead: 'Overhead',
+    'double-overhead': 'Double overhead',
+  },
+  sizeInTitle: {
+    flat: 'Flat',
+    ankle: 'Ankle high',
+    knee: 'Knee high',
+    waist: 'Waist high',
+    chest: 'Chest high',
+    head: 'Head high',
+    overhead: 'Overhead',
+    'double-overhead': 'Double overhead',
+  },
+  surface: { glassy: 'Glassy', textured: 'Textured', choppy: 'Choppy', 'blown out': 'Blown out' },
+  shape: { hollow: 'Hollow', walled: 'Walled', mushy: 'Mushy', closeouts: 'Closeouts' },
+  crowd: { empty: 'Empty', few: 'Few', crowded: 'Crowded', packed: 'Packed' },
+  nearby: {
+    title: 'Shore reports nearby',
+    subtitle: '{{age}} · {{distance}} from here',
+    label: '{{title}}, {{age}}, {{distance}} from here',
+    earlier_one: '{{count}} earlier report',
+    earlier_other: '{{count}} earlier reports',
+  },
+} as const;
