@@ -12,6 +12,8 @@ export function getPreviewBundlePath(isRelease: boolean): string {
     platform: 'web',
     dev: String(!isRelease),
     minify: String(isRelease),
+    // expo-sqlite's web worker needs a bundle of its own.
+    lazy: 'true',
     'transform.routerRoot': 'src/app',
     'transform.reactCompiler': 'true',
   });
