@@ -1,3 +1,4 @@
+import { about } from './about';
 import { buoys } from './buoys';
 import { common } from './common';
 import { forecast } from './forecast';
@@ -6,10 +7,14 @@ import { location } from './location';
 import { map } from './map';
 import { nearYou } from './nearYou';
 import { reports } from './reports';
+import { saved } from './saved';
+import { search } from './search';
+import { settings } from './settings';
 import { spot } from './spot';
 import { waves } from './waves';
 
 export const en = {
+  about,
   buoys,
   common,
   forecast,
@@ -18,6 +23,9 @@ export const en = {
   map,
   nearYou,
   reports,
+  saved,
+  search,
+  settings,
   spot,
   waves,
 } as const;

@@ -1,0 +1,4 @@
+export const saved = {
+  save: 'Save',
+  unsave: 'Remove from saved',
+} as const;
