@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
+import type { Palette } from './palette';
 import { Text } from './Text';
 import { CARD_GAP, useIsLargeText } from './theme';
 import { Touchable } from './Touchable';
@@ -10,7 +11,9 @@ import { ValueText } from './ValueText';
 
 interface StatTileProps {
   title: string;
+  titleColor?: keyof Palette;
   quantity: { value: string; unit: string; spoken: string };
+  valueIcon?: ReactNode;
   /** The line under the value: a string, or nested Text elements. */
   detail?: ReactNode;
   /** What a screen reader says for `detail`. */
@@ -21,7 +24,9 @@ interface StatTileProps {
 
 export function StatTile({
   title,
+  titleColor = 'secondaryText',
   quantity,
+  valueIcon,
   detail,
   spokenDetail,
   detailIcon,
@@ -30,10 +35,13 @@ export function StatTile({
   const label = [title, quantity.spoken, spokenDetail].filter(Boolean).join(', ');
   const card = (
     <Card style={styles.card}>
-      <Text variant="label" color="secondaryText">
+      <Text variant="label" color={titleColor}>
         {title}
       </Text>
-      <ValueText quantity={quantity} />
+      <View style={styles.value}>
+        <ValueText quantity={quantity} />
+        {valueIcon}
+      </View>
       {detail !== undefined && (
         <View style={styles.detail}>
           {detailIcon}
@@ -68,6 +76,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1 },
   card: { flexGrow: 1, paddingVertical: 10 },
+  value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   detailText: { flexShrink: 1 },
 });

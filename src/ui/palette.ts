@@ -24,6 +24,8 @@ const light = {
   groundswell: '#7C5CE6',
   windSea: '#0F82BB',
   localWind: '#0E9384',
+  compassWater: '#E7F0FA',
+  compassLand: '#EFE8D6',
 
   mapSpace: '#D3DFEE',
   mapLand: '#F3F1EA',
@@ -60,6 +62,8 @@ const dark: Palette = {
   groundswell: '#A78BFA',
   windSea: '#38B2EE',
   localWind: '#41C9B4',
+  compassWater: '#1F3048',
+  compassLand: '#3B3C3A',
 
   mapSpace: '#060C18',
   mapLand: '#242C38',
