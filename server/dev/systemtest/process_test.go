@@ -8,6 +8,7 @@ import (
 	"os/exec"
 	"path/filepath"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 	"syscall"
@@ -36,14 +37,16 @@ type process struct {
 	metricsAddress string
 }
 
-func startProcess(tb testing.TB, name string, environment []string) *process {
+// startProcess runs the named binary, through launcher when that command is given.
+func startProcess(tb testing.TB, name string, environment []string, launcher ...string) *process {
 	tb.Helper()
 	require.NoError(tb, buildBinaries())
 	logFile, err := os.Create(filepath.Join(tb.TempDir(), name+".log"))
 	require.NoError(tb, err)
 	defer logFile.Close()
 
-	command := exec.Command(filepath.Join(binaryDirectory, name))
+	arguments := slices.Concat(launcher, []string{filepath.Join(binaryDirectory, name)})
+	command := exec.Command(arguments[0], arguments[1:]...)
 	command.Env, command.Stderr = append(os.Environ(), environment...), logFile
 	require.NoError(tb, command.Start())
 	started := &process{tb: tb, command: command, logPath: logFile.Name()}
