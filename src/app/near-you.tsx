@@ -1,1 +1,1 @@
-export { NotFoundSheet as default } from '@/ui/NotFoundSheet';
+export { NearYouSheet as default } from '@/near-you/components/NearYouSheet';

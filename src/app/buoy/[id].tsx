@@ -1,1 +1,8 @@
-export { NotFoundSheet as default } from '@/ui/NotFoundSheet';
+import { useLocalSearchParams } from 'expo-router';
+
+import { BuoyDetail } from '@/buoys/components/BuoyDetail';
+
+export default function BuoyRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <BuoyDetail id={id.toUpperCase()} />;
+}

@@ -19,7 +19,7 @@ export function ModelComparisonRow({ point }: { point: Coordinates }) {
   const { t } = useTranslation();
   const { formatAge, formatDistance, formatHeight } = useFormatter();
   const now = useNow();
-  const { buoys = [] } = useBuoys();
+  const { data: buoys = [] } = useBuoys();
   const reading = findLocalReading(buoys, point, getModelDifference);
   if (!reading) return null;
 

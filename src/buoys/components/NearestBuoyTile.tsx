@@ -16,12 +16,12 @@ export function NearestBuoyTile({ point }: { point: Coordinates }) {
   const { t } = useTranslation();
   const { formatAge, formatDistance, formatHeight } = useFormatter();
   const now = useNow();
-  const { query, buoys } = useBuoys();
+  const { data: buoys, isError } = useBuoys();
   const nearest = buoys && findNearestBuoy(buoys, point);
 
   if (!nearest) {
     const range = formatDistance(MAX_BUOY_DISTANCE_METERS);
-    const status = t(query.isError ? 'buoys.nearest.unavailable' : 'common.loading');
+    const status = t(isError ? 'buoys.nearest.unavailable' : 'common.loading');
     return (
       <StatTile
         title={t('buoys.nearest.title')}

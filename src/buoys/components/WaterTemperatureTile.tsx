@@ -11,7 +11,7 @@ import { findLocalReading } from '../nearbyBuoys';
 export function WaterTemperatureTile({ point }: { point: Coordinates }) {
   const { t } = useTranslation();
   const { formatDistance, formatTemperature } = useFormatter();
-  const { buoys = [] } = useBuoys();
+  const { data: buoys = [] } = useBuoys();
   const reading = findLocalReading(buoys, point, (buoy) => buoy.latestObservation.wtmp);
   if (!reading) return null;
 

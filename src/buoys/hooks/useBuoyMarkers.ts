@@ -4,7 +4,7 @@ import type { BuoyMarker } from '@/map/messages';
 import { useBuoys } from './useBuoys';
 
 export function useBuoyMarkers(): BuoyMarker[] {
-  const { buoys } = useBuoys();
+  const { data: buoys } = useBuoys();
   const { formatHeight } = useFormatter();
   return (buoys ?? []).map(({ id, lat, lon, isStale, latestObservation: { wvht } }) => ({
     id,

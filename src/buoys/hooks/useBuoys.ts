@@ -6,9 +6,11 @@ import { useServices } from '@/platform/services';
 import { getBuoyListQuery } from '../buoyQueries';
 import { updateStaleness } from '../staleness';
 
-/** Every buoy with an up-to-date `isStale`. `buoys` is undefined until the list has loaded. */
+/** The query of all buoys. Its data keeps its identity until a response or an `isStale` changes. */
 export function useBuoys() {
-  const query = useQuery(getBuoyListQuery(useServices()));
   const now = useNow();
-  return { query, buoys: query.data?.map((buoy) => updateStaleness(buoy, now)) };
+  return useQuery({
+    ...getBuoyListQuery(useServices()),
+    select: (buoys) => buoys.map((buoy) => updateStaleness(buoy, now)),
+  });
 }

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useCachedDataMessage } from '@/format/useCachedDataMessage';
+import { useFormatter } from '@/format/useFormatter';
+import { getDistanceMeters } from '@/geo/coordinates';
+import { useMapSelection } from '@/map/hooks/useMapSelection';
+import { LoadError } from '@/ui/LoadError';
+import { Notice } from '@/ui/Notice';
+import { Sheet } from '@/ui/Sheet';
+import { StateMessage } from '@/ui/StateMessage';
+
+import { useBuoyDetail } from '../hooks/useBuoyDetail';
+import { useGrantedFix } from '../hooks/useGrantedFix';
+import { BuoyActions } from './BuoyActions';
+import { BuoyDetailSkeleton } from './BuoyDetailSkeleton';
+import { HistoryCard } from './HistoryCard';
+import { ObservationAge } from './ObservationAge';
+import { ObservationTiles } from './ObservationTiles';
+import { ObservedSwell } from './ObservedSwell';
+
+/** `id` is the station id in upper case. */
+export function BuoyDetail({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const { buoy, history, listQuery, historyQuery } = useBuoyDetail(id);
+  const cachedDataMessage = useCachedDataMessage(history ? historyQuery : listQuery);
+  const fix = useGrantedFix();
+  useMapSelection(buoy ? { kind: 'buoy', id } : null, buoy ?? null);
+  const station = t('buoys.station', { id });
+
+  if (!buoy && (listQuery.isPending || listQuery.isFetching)) {
+    return (
+      <Sheet title={null} subtitle={station}>
+        <BuoyDetailSkeleton />
+      </Sheet>
+    );
+  }
+
+  if (!buoy) {
+    return (
+      <Sheet title={station}>
+        {listQuery.isError ? (
+          <LoadError onRetry={() => void listQuery.refetch()} />
+        ) : (
+          <StateMessage
+            icon="buoy"
+            title={t('buoys.detail.unknownTitle')}
+            message={t('buoys.detail.unknownMessage')}
+            action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
+          />
+        )}
+      </Sheet>
+    );
+  }
+
+  const distance = fix && formatDistance(getDistanceMeters(fix, buoy)).text;
+  return (
+    <Sheet
+      title={buoy.name}
+      subtitle={distance ? `${station} · ${t('buoys.distanceAway', { distance })}` : station}
+      actions={<BuoyActions buoy={buoy} />}
+    >
+      {cachedDataMessage && <Notice icon="offline" text={cachedDataMessage} />}
+      <ObservationAge buoy={buoy} />
+      <ObservationTiles observation={buoy.latestObservation} />
+      <HistoryCard
+        key={id}
+        history={history}
+        isError={historyQuery.isError}
+        onRetry={() => void historyQuery.refetch()}
+      />
+      <ObservedSwell observation={buoy.latestObservation} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Buoy } from '@/api/types';
+import { useFormatter } from '@/format/useFormatter';
+import { useNow } from '@/format/useNow';
+import { Badge } from '@/ui/Badge';
+import { Text } from '@/ui/Text';
+
+export function ObservationAge({ buoy }: { buoy: Buoy }) {
+  const { t } = useTranslation();
+  const { formatAge, formatTimestamp } = useFormatter();
+  const now = useNow();
+  const date = new Date(buoy.lastObsTime);
+
+  return (
+    <View accessible style={styles.row}>
+      {buoy.isStale && <Badge text={t('buoys.stale')} color="warning" />}
+      <Text variant="label" color="secondaryText" style={styles.age}>
+        {t('buoys.detail.observed', { age: formatAge(date, now) })}
+      </Text>
+      <Text variant="caption" color="secondaryText">
+        {formatTimestamp(date, now)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingHorizontal: 4,
+  },
+  age: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,58 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Phrase } from '@/format/quantity';
+import { useFormatter } from '@/format/useFormatter';
+import { getSpotHref } from '@/map/sheetLinks';
+import type { Water } from '@/places/nearestWaters';
+import { useServices } from '@/platform/services';
+import { IconBadge } from '@/ui/IconBadge';
+import { ListRow } from '@/ui/ListRow';
+import { Skeleton } from '@/ui/Skeleton';
+import { HeightBadge } from '@/waves/components/HeightBadge';
+import { useOpenWaterLabel } from '@/waves/hooks/useOpenWaterLabel';
+import { getCellQuery } from '@/waves/pointQueries';
+
+import { openNearby } from '../openNearby';
+
+export function WaterRow({ water, distanceMeters }: { water: Water; distanceMeters: number }) {
+  const { t } = useTranslation();
+  const { formatCompassPoint, formatDistance, formatHeight, formatPeriod } = useFormatter();
+  const { data, isPending, isError } = useQuery(getCellQuery(useServices(), water));
+  // After a failed refresh, the cached cell is for an earlier hour.
+  const cell = isError ? undefined : data;
+  const openWaterLabel = useOpenWaterLabel(water, cell);
+  const { name } = water.place;
+  const distance = formatDistance(distanceMeters);
+  const heightMeters = cell?.hs ?? null;
+
+  function describeWaves(form: keyof Phrase): string | null {
+    if (cell === null) return t('nearYou.noModelData');
+    if (openWaterLabel) return openWaterLabel[form];
+    if (!cell || cell.tp === null || cell.dir === null) return null;
+    return t('waves.periodFromDirection', {
+      period: formatPeriod(cell.tp)[form],
+      direction: formatCompassPoint(cell.dir)[form],
+    });
+  }
+
+  const spokenHeight = isPending ? t('common.loading') : formatHeight(heightMeters).spoken;
+  return (
+    <ListRow
+      leading={<IconBadge icon="waves" />}
+      title={name}
+      subtitle={[distance.text, describeWaves('text')].filter(Boolean).join(' · ')}
+      label={[name, spokenHeight, describeWaves('spoken'), distance.spoken]
+        .filter(Boolean)
+        .join(', ')}
+      trailing={
+        isPending ? (
+          <Skeleton width={62} height={30} radius={10} />
+        ) : (
+          <HeightBadge meters={heightMeters} />
+        )
+      }
+      onPress={() => openNearby(water, getSpotHref(water, name))}
+    />
+  );
+}
