@@ -5,6 +5,7 @@ import { useCachedDataMessage } from '@/format/useCachedDataMessage';
 import { useFormatter } from '@/format/useFormatter';
 import { getDistanceMeters } from '@/geo/coordinates';
 import { useMapSelection } from '@/map/hooks/useMapSelection';
+import { useRecordRecent } from '@/saved/hooks/useRecordRecent';
 import { LoadError } from '@/ui/LoadError';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
@@ -27,6 +28,7 @@ export function BuoyDetail({ id }: { id: string }) {
   const cachedDataMessage = useCachedDataMessage(history ? historyQuery : listQuery);
   const fix = useGrantedFix();
   useMapSelection(buoy ? { kind: 'buoy', id } : null, buoy ?? null);
+  useRecordRecent(buoy ? { kind: 'buoy', id, name: buoy.name } : null);
   const station = t('buoys.station', { id });
 
   if (!buoy && (listQuery.isPending || listQuery.isFetching)) {
