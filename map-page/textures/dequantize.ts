@@ -1,9 +1,10 @@
 import type { TextureLayout } from '@/api/types';
 
-import { MAX_GAP, type Field } from './field';
+import { getTexelOffset, wrapColumn, type Field } from './field';
 
-/** The widest window that, around a texel with data, holds only filled texels. */
-const BLUR_RADIUS = MAX_GAP - 1;
+/** In cells. Extrapolation fills a window of this size around every texel with data. */
+const BLUR_RADIUS = 4;
+const WINDOW_AREA = (2 * BLUR_RADIUS + 1) ** 2;
 /** In quantization steps. Under a half, so that `quantizeValue` recovers the stored value. */
 const MAX_ADJUSTMENT = 0.49;
 
@@ -11,38 +12,37 @@ const MAX_ADJUSTMENT = 0.49;
  * Removes the terraces that 8-bit storage leaves in a height field. Each value moves toward the
  * local mean, but only within its rounding error, so sharp features keep their shape.
  */
-export function dequantizeField({ layout, stride, texels }: Field): void {
-  const { columnCount, rowCount, scale } = layout;
-  const windowSize = 2 * BLUR_RADIUS + 1;
-  const limit = MAX_ADJUSTMENT * scale;
-  const values = new Float32Array(columnCount * rowCount).map(
-    (_, index) => texels[index * stride]!,
-  );
+export function dequantizeField(field: Field): void {
+  const { layout, stride, texels } = field;
+  const { columnCount, rowCount } = layout;
+  const limit = MAX_ADJUSTMENT * layout.scale;
+  const source = { ...field, texels: texels.slice() };
 
+  // Running sums make the cost independent of the radius.
   const columnSums = new Float64Array(columnCount);
-  const addRow = (row: number, sign: number) => {
-    const start = Math.max(0, Math.min(rowCount - 1, row)) * columnCount;
-    for (let column = 0; column < columnCount; column++) {
-      columnSums[column]! += sign * values[start + column]!;
-    }
-  };
-  const getColumnSum = (column: number) => columnSums[(column + columnCount) % columnCount]!;
-
-  for (let row = -BLUR_RADIUS; row < BLUR_RADIUS; row++) addRow(row, 1);
+  for (let row = -BLUR_RADIUS; row < BLUR_RADIUS; row++) addRow(columnSums, source, row, 1);
   for (let row = 0; row < rowCount; row++) {
-    addRow(row + BLUR_RADIUS, 1);
+    addRow(columnSums, source, row + BLUR_RADIUS, 1);
     let windowSum = 0;
     for (let column = -BLUR_RADIUS; column < BLUR_RADIUS; column++) {
-      windowSum += getColumnSum(column);
+      windowSum += columnSums[wrapColumn(column, columnCount)]!;
     }
     for (let column = 0; column < columnCount; column++) {
-      windowSum += getColumnSum(column + BLUR_RADIUS);
+      windowSum += columnSums[wrapColumn(column + BLUR_RADIUS, columnCount)]!;
       const offset = (row * columnCount + column) * stride;
-      const adjustment = windowSum / (windowSize * windowSize) - texels[offset]!;
+      const adjustment = windowSum / WINDOW_AREA - texels[offset]!;
       texels[offset]! += Math.max(-limit, Math.min(limit, adjustment));
-      windowSum -= getColumnSum(column - BLUR_RADIUS);
+      windowSum -= columnSums[wrapColumn(column - BLUR_RADIUS, columnCount)]!;
     }
-    addRow(row - BLUR_RADIUS, -1);
+    addRow(columnSums, source, row - BLUR_RADIUS, -1);
+  }
+}
+
+function addRow(columnSums: Float64Array, field: Field, row: number, sign: 1 | -1): void {
+  const { stride, texels } = field;
+  const start = getTexelOffset(field, 0, row);
+  for (let column = 0; column < columnSums.length; column++) {
+    columnSums[column]! += sign * texels[start + column * stride]!;
   }
 }
 

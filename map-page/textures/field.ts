@@ -1,4 +1,5 @@
 import type { TextureLayout } from '@/api/types';
+import type { Coordinates } from '@/geo/coordinates';
 
 /**
  * A decoded texture. Each texel holds its values followed by its gap: the distance, in cells, to
@@ -33,25 +34,48 @@ export function getRow({ north, spacingDegrees }: TextureLayout, lat: number): n
   return (north - lat) / spacingDegrees;
 }
 
+/** `column` is less than one turn outside the grid. The `%` operator is too slow for hot loops. */
+export function wrapColumn(column: number, columnCount: number): number {
+  if (column < 0) return column + columnCount;
+  return column < columnCount ? column : column - columnCount;
+}
+
 /** Returns the index of a texel's first number. Columns wrap and rows clamp. */
 export function getTexelOffset({ layout, stride }: Field, column: number, row: number): number {
   const { columnCount, rowCount } = layout;
-  const wrappedColumn = ((column % columnCount) + columnCount) % columnCount;
-  return (Math.max(0, Math.min(rowCount - 1, row)) * columnCount + wrappedColumn) * stride;
+  const clampedRow = Math.max(0, Math.min(rowCount - 1, row));
+  return (clampedRow * columnCount + wrapColumn(column, columnCount)) * stride;
 }
 
-/** Interpolates one of a texel's numbers bilinearly. */
-export function sampleField(field: Field, channel: number, lat: number, lon: number): number {
-  const column = getColumn(field.layout, lon);
-  const row = getRow(field.layout, lat);
+/** Interpolates a texel's numbers bilinearly into `output`, and returns it. */
+export function sampleField(
+  field: Field,
+  { lat, lon }: Coordinates,
+  output = new Float64Array(field.stride),
+): Float64Array {
+  const { layout, stride, texels } = field;
+  const column = getColumn(layout, lon);
+  const row = getRow(layout, lat);
   const left = Math.floor(column);
   const top = Math.floor(row);
-  const { texels } = field;
-  const topLeft = texels[getTexelOffset(field, left, top) + channel]!;
-  const topRight = texels[getTexelOffset(field, left + 1, top) + channel]!;
-  const bottomLeft = texels[getTexelOffset(field, left, top + 1) + channel]!;
-  const bottomRight = texels[getTexelOffset(field, left + 1, top + 1) + channel]!;
-  const upper = topLeft + (topRight - topLeft) * (column - left);
-  const lower = bottomLeft + (bottomRight - bottomLeft) * (column - left);
-  return upper + (lower - upper) * (row - top);
+  const topLeft = getTexelOffset(field, left, top);
+  const topRight = getTexelOffset(field, left + 1, top);
+  const bottomLeft = getTexelOffset(field, left, top + 1);
+  const bottomRight = getTexelOffset(field, left + 1, top + 1);
+  for (let channel = 0; channel < stride; channel++) {
+    const upper = interpolate(
+      texels[topLeft + channel]!,
+      texels[topRight + channel]!,
+      column - left,
+    );
+    const lower = interpolate(
+      texels[bottomLeft + channel]!,
+      texels[bottomRight + channel]!,
+      column - left,
+    );
+    output[channel] = interpolate(upper, lower, row - top);
+  }
+  return output;
 }
+
+const interpolate = (from: number, to: number, fraction: number) => from + (to - from) * fraction;

@@ -26,17 +26,23 @@ export interface Flow {
   coverage: number;
 }
 
+// Reused, since sampleFlow runs for every particle in every step.
+const windSample = new Float64Array(3);
+const heightSample = new Float64Array(2);
+
 export function sampleFlow({ wind, height }: ModelFields, position: Vector3): Flow {
-  const { lat, lon } = toCoordinates(position);
-  const eastward = sampleField(wind, 0, lat, lon);
-  const northward = sampleField(wind, 1, lat, lon);
+  const point = toCoordinates(position);
+  sampleField(wind, point, windSample);
+  sampleField(height, point, heightSample);
+  const eastward = windSample[0]!;
+  const northward = windSample[1]!;
   const speed = Math.sqrt(eastward * eastward + northward * northward);
 
   const [x, y, z] = position;
   const cosLatSquared = x * x + z * z;
   const scale = 1 / (speed * Math.sqrt(cosLatSquared) || 1);
   const { startGap, endGap } = COVERAGE_FADE;
-  const coverage = (endGap - sampleField(height, 1, lat, lon)) / (endGap - startGap);
+  const coverage = (endGap - heightSample[1]!) / (endGap - startGap);
   return {
     speed,
     direction: [

@@ -1,35 +1,31 @@
 import { dequantizeField } from '../../map-page/textures/dequantize';
-import { MAX_GAP, sampleField } from '../../map-page/textures/field';
+import { MAX_GAP, sampleField, type Field } from '../../map-page/textures/field';
 import { sampleFields } from '../../map-page/textures/sampleFields';
 import { createFields, createHeightField } from './fields';
 
-const HEIGHT = 0;
-const GAP = 1;
+const readHeight = (field: Field, lon: number) => sampleField(field, { lat: 0, lon })[0]!;
+const readGap = (field: Field, lon: number) => sampleField(field, { lat: 0, lon })[1]!;
+
 /** Sea from 180° W to the prime meridian, land east of it. */
 const coast = createHeightField(({ lon }) => (lon <= 0 ? 2 : null));
 
 describe('createField', () => {
   test('extends the values under the land', () => {
-    expect(sampleField(coast, HEIGHT, 0, 1)).toBeCloseTo(2);
+    expect(readHeight(coast, 1)).toBeCloseTo(2);
   });
 
   test('measures the gap to the nearest data in cells', () => {
-    expect([0, 0.25, 0.75, 5].map((lon) => sampleField(coast, GAP, 0, lon))).toEqual([
-      0,
-      1,
-      3,
-      MAX_GAP,
-    ]);
+    expect([0, 0.25, 0.75, 5].map((lon) => readGap(coast, lon))).toEqual([0, 1, 3, MAX_GAP]);
   });
 
   test('extends the values across the antimeridian', () => {
-    expect(sampleField(coast, HEIGHT, 0, 179.5)).toBeCloseTo(2);
+    expect(readHeight(coast, 179.5)).toBeCloseTo(2);
   });
 
   test('treats a flat sea as data', () => {
     const flatSea = createHeightField(() => 0);
 
-    expect(sampleField(flatSea, GAP, 0, 0)).toBe(0);
+    expect(readGap(flatSea, 0)).toBe(0);
   });
 });
 
@@ -41,7 +37,7 @@ describe('dequantizeField', () => {
     dequantizeField(field);
 
     const longitudes = Array.from({ length: 40 }, (_, index) => 10 + index / 4);
-    const errors = longitudes.map((lon) => sampleField(field, HEIGHT, 0, lon) - getHeight(lon));
+    const errors = longitudes.map((lon) => readHeight(field, lon) - getHeight(lon));
     expect(Math.max(...errors.map(Math.abs))).toBeLessThan(0.015);
   });
 
@@ -50,7 +46,7 @@ describe('dequantizeField', () => {
 
     dequantizeField(field);
 
-    expect(sampleField(field, HEIGHT, 0, 0)).toBeGreaterThan(7.95);
+    expect(readHeight(field, 0)).toBeGreaterThan(7.95);
   });
 });
 
