@@ -1,0 +1,91 @@
+import { range } from 'd3-array';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '@/format/useFormatter';
+import { playSelectionHaptic } from '@/ui/haptics';
+import { Text } from '@/ui/Text';
+import { CHIP_RADIUS, getTintColor, usePalette } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { getHeightColor } from '@/waves/heightScale';
+
+import { getStepTime, type ForecastDay } from '../forecastSteps';
+import { useZonedFormatter } from '../hooks/useZonedFormatter';
+
+const BAR_COUNT = 6;
+const MAX_BAR_HEIGHT = 22;
+const MIN_BAR_HEIGHT = 2;
+
+/** The highest waves in each sixth of the day; null where the forecast has no step. */
+function getPeakHeights({ startTime, endTime, steps }: ForecastDay): (number | null)[] {
+  const barDurationMs = (endTime - startTime) / BAR_COUNT;
+  return range(BAR_COUNT).map((barIndex) => {
+    const heights = steps
+      .filter((step) => Math.floor((getStepTime(step) - startTime) / barDurationMs) === barIndex)
+      .map((step) => step.hs);
+    return heights.length > 0 ? Math.max(...heights) : null;
+  });
+}
+
+interface DayButtonProps {
+  day: ForecastDay;
+  timeZone: string;
+  axisMaxMeters: number;
+  isSelected: boolean;
+  onSelect: (time: number | null) => void;
+}
+
+export function DayButton({ day, timeZone, axisMaxMeters, isSelected, onSelect }: DayButtonProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { isToday, formatDay, formatShortWeekday } = useZonedFormatter(timeZone);
+  const maxHeight = useFormatter().formatHeight(Math.max(...day.steps.map((step) => step.hs)));
+  const { morningTime } = day;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={t('forecast.days.summary', { day: formatDay(morningTime), height: maxHeight.spoken })}
+      style={[styles.button, isSelected && { backgroundColor: getTintColor(palette.accent) }]}
+      onPress={() => {
+        playSelectionHaptic();
+        onSelect(isToday(morningTime) ? null : morningTime);
+      }}
+    >
+      <Text variant="label" color={isSelected ? 'accent' : 'text'} maxScale={1.1} numberOfLines={1}>
+        {isToday(morningTime) ? t('forecast.today') : formatShortWeekday(morningTime)}
+      </Text>
+      <View style={styles.bars}>
+        {getPeakHeights(day).map((meters, index) => (
+          <View
+            key={index}
+            style={[
+              styles.bar,
+              {
+                height: ((meters ?? 0) / axisMaxMeters) * MAX_BAR_HEIGHT,
+                backgroundColor: meters === null ? palette.divider : getHeightColor(meters),
+              },
+            ]}
+          />
+        ))}
+      </View>
+      <Text variant="footnote" color={isSelected ? 'text' : 'secondaryText'} maxScale={1.1}>
+        {maxHeight.text}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 4, borderRadius: CHIP_RADIUS },
+  bars: {
+    width: '80%',
+    maxWidth: 48,
+    height: MAX_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 1.5,
+  },
+  bar: { flex: 1, minHeight: MIN_BAR_HEIGHT, borderRadius: 2 },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import type { GridCell } from '@/api/types';
+import type { Surroundings } from '@/spot/hooks/useSurroundings';
+import { Card } from '@/ui/Card';
+
+import type { ForecastSelection } from '../hooks/useForecastSelection';
+import { DaySelector } from './DaySelector';
+import { ForecastChart } from './ForecastChart';
+import { SelectedTimeRow } from './SelectedTimeRow';
+
+export interface ForecastProps {
+  steps: readonly GridCell[];
+  selection: ForecastSelection;
+  surroundings: Surroundings;
+}
+
+/** Five days at a glance, above one day in detail. */
+export function ForecastCard({ steps, selection, surroundings }: ForecastProps) {
+  const { timeZone } = surroundings;
+  return (
+    <Card style={styles.card}>
+      <DaySelector
+        steps={steps}
+        timeZone={timeZone}
+        selectedTime={selection.time}
+        onSelect={selection.jumpTo}
+      />
+      <SelectedTimeRow selection={selection} timeZone={timeZone} />
+      <ForecastChart steps={steps} selection={selection} surroundings={surroundings} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: 6, paddingBottom: 10 } });

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { GridCell } from '@/api/types';
+import { useFormatter } from '@/format/useFormatter';
+import { playSelectionHaptic } from '@/ui/haptics';
+import { Scrubber } from '@/ui/Scrubber';
+import { createThemedStyles, getTintColor } from '@/ui/theme';
+import { findClosestStep } from '@/waves/modelTime';
+
+import { getAxisMaxMeters } from '../chartLayout';
+import { getStepTime } from '../forecastSteps';
+import { useChartLayout } from '../hooks/useChartLayout';
+import { useZonedFormatter } from '../hooks/useZonedFormatter';
+import { ChartDrawing } from './ChartDrawing';
+import type { ForecastProps } from './ForecastCard';
+import { TIME_AXIS_HEIGHT } from './TimeAxis';
+
+export function ForecastChart({ steps, selection, surroundings }: ForecastProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatHeight, formatWindSpeed, formatCompassPoint } = useFormatter();
+  const { formatDayAndHour } = useZonedFormatter(surroundings.timeZone);
+  const [width, setWidth] = useState(0);
+  const { step } = selection;
+  const layout = useChartLayout(steps, selection.anchorTime, surroundings.timeZone, width);
+  const selectedColumn = layout.columns.find((column) => column.step === step);
+
+  function selectStep(nextStep: GridCell | undefined) {
+    if (!nextStep || nextStep === step) return;
+    playSelectionHaptic();
+    const isOnChart = layout.columns.some((column) => column.step === nextStep);
+    if (isOnChart) selection.scrubTo(getStepTime(nextStep));
+    else selection.jumpTo(getStepTime(nextStep));
+  }
+
+  function selectStepAt(x: number) {
+    const chartSteps = layout.columns.map((column) => column.step);
+    selectStep(findClosestStep(chartSteps, layout.timeScale.invert(x)));
+  }
+
+  return (
+    <Scrubber
+      label={t('forecast.chart.label')}
+      spokenValue={t('forecast.chart.value', {
+        time: formatDayAndHour(getStepTime(step)),
+        height: formatHeight(step.hs).spoken,
+        windSpeed: formatWindSpeed(step.windSpeed).spoken,
+        windDirection: formatCompassPoint(step.windDir).spoken,
+      })}
+      onScrub={selectStepAt}
+      onStep={(direction) => selectStep(steps[steps.indexOf(step) + direction])}
+      onWidthChange={setWidth}
+      style={styles.chart}
+    >
+      <ChartDrawing
+        layout={layout}
+        axisMaxMeters={getAxisMaxMeters(steps)}
+        surroundings={surroundings}
+      />
+      {selectedColumn && (
+        <View style={[styles.cursor, { left: selectedColumn.left, width: selectedColumn.width }]} />
+      )}
+    </Scrubber>
+  );
+}
+
+const useStyles = createThemedStyles((palette) =>
+  StyleSheet.create({
+    chart: { marginHorizontal: 6, userSelect: 'none' },
+    cursor: {
+      position: 'absolute',
+      top: 0,
+      bottom: TIME_AXIS_HEIGHT,
+      borderRadius: 6,
+      borderWidth: 1,
+      borderColor: palette.accent,
+      backgroundColor: getTintColor(palette.accent),
+      pointerEvents: 'none',
+    },
+  }),
+);

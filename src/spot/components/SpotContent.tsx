@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+
+import { ForecastCard } from '@/forecast/components/ForecastCard';
+import type { ForecastSelection } from '@/forecast/hooks/useForecastSelection';
+import type { Phrase } from '@/format/quantity';
+import { useNow } from '@/format/useNow';
+import { TideSection } from '@/tides/components/TideSection';
+import { Notice } from '@/ui/Notice';
+import { StateMessage } from '@/ui/StateMessage';
+
+import type { SpotForecast } from '../hooks/useSpotForecast';
+import type { Surroundings } from '../hooks/useSurroundings';
+import { ConditionTiles } from './ConditionTiles';
+import { DaylightSection } from './DaylightSection';
+import { LandMessage } from './LandMessage';
+import { MapValues } from './MapValues';
+import { SpotFooter } from './SpotFooter';
+import { SpotSkeleton } from './SpotSkeleton';
+import { SwellSection } from './SwellSection';
+import { WaveCard } from './WaveCard';
+
+interface SpotContentProps {
+  forecast: SpotForecast;
+  selection: ForecastSelection | null;
+  surroundings: Surroundings;
+  openWaterLabel: Phrase | null;
+}
+
+export function SpotContent({
+  forecast,
+  selection,
+  surroundings,
+  openWaterLabel,
+}: SpotContentProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { status, steps, cachedDataMessage } = forecast;
+  const { point, timeZone, tides, shoreFacing } = surroundings;
+
+  if (status === 'land') return <LandMessage point={point} />;
+  if (status === 'loading' || surroundings.isLoading) return <SpotSkeleton />;
+
+  const step = selection?.step;
+  const time = selection?.time ?? now.getTime();
+  return (
+    <>
+      {status === 'noCoverage' && (
+        <StateMessage
+          icon="waves"
+          title={t('spot.noCoverage.title')}
+          message={t('spot.noCoverage.message')}
+        />
+      )}
+      {status === 'unavailable' && (
+        <MapValues surroundings={surroundings} time={time} onRetry={forecast.retry} />
+      )}
+      {selection && step && (
+        <>
+          {cachedDataMessage !== null && <Notice icon="offline" text={cachedDataMessage} />}
+          <WaveCard
+            heightMeters={step.hs}
+            spectrum={step}
+            shoreFacing={shoreFacing}
+            openWaterLabel={openWaterLabel}
+          />
+          <ConditionTiles
+            wind={{ speed: step.windSpeed, direction: step.windDir, gust: step.windGust }}
+            surroundings={surroundings}
+            time={time}
+          />
+          {steps.length > 1 && (
+            <ForecastCard steps={steps} selection={selection} surroundings={surroundings} />
+          )}
+          <SwellSection partitions={step.partitions} />
+        </>
+      )}
+      {tides && <TideSection tides={tides} time={time} timeZone={timeZone} />}
+      <DaylightSection point={point} time={time} timeZone={timeZone} />
+      <SpotFooter point={point} step={step} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { GridCell } from '@/api/types';
+import { formatUtcDay, formatUtcTime } from '@/format/time';
+import { useFormatter } from '@/format/useFormatter';
+import { getBearing, getDistanceMeters, type Coordinates } from '@/geo/coordinates';
+import { Text } from '@/ui/Text';
+import { TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { openOfficialForecasts } from '@/waves/officialForecasts';
+
+export function SpotFooter({ point, step }: { point: Coordinates; step: GridCell | undefined }) {
+  const { t } = useTranslation();
+  const { formatDistance, formatCompassPoint } = useFormatter();
+
+  function describeSource(cell: GridCell): string {
+    const validTime = new Date(cell.validTime);
+    const modelPoint = t('spot.footer.modelPoint', {
+      distance: formatDistance(getDistanceMeters(point, cell)).text,
+      direction: formatCompassPoint(getBearing(point, cell)).text,
+    });
+    const valid = t('spot.footer.valid', {
+      day: formatUtcDay(validTime, 'EEE'),
+      time: formatUtcTime(validTime),
+    });
+    return `${modelPoint} · ${valid}`;
+  }
+
+  return (
+    <View style={styles.footer}>
+      {step && (
+        <Text variant="caption" color="secondaryText" style={styles.centered}>
+          {describeSource(step)}
+        </Text>
+      )}
+      <Touchable
+        role="link"
+        label={`${t('common.disclaimer')}. ${t('common.officialForecasts')}`}
+        onPress={openOfficialForecasts}
+        style={styles.link}
+      >
+        <Text variant="caption" color="secondaryText" style={styles.centered}>
+          {t('common.disclaimer')}
+        </Text>
+        <Text variant="label" color="accent" style={styles.centered}>
+          {t('common.officialForecasts')}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: 4 },
+  link: { minHeight: TOUCH_TARGET_SIZE, gap: 2 },
+  centered: { textAlign: 'center' },
+});

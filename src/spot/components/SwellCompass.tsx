@@ -1,0 +1,85 @@
+import { range } from 'd3-array';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import type { SwellPartition } from '@/api/types';
+import { toRadians } from '@/geo/coordinates';
+import { Text } from '@/ui/Text';
+import { usePalette } from '@/ui/theme';
+
+import { getTrainColor } from '../waveTrains';
+
+const RADIUS = 47;
+const SIZE = 2 * RADIUS;
+const ARROW_TAIL_RADIUS = 33;
+const ARROW_TIP_RADIUS = 5;
+
+/** A tick every 15°, longer at the cardinal points. The letter N takes the place of the first. */
+const TICKS_PATH = range(15, 360, 15)
+  .map((degrees) => {
+    const formatPoint = (radius: number) =>
+      `${radius * Math.sin(toRadians(degrees))} ${-radius * Math.cos(toRadians(degrees))}`;
+    return `M${formatPoint(RADIUS - 3)}L${formatPoint(RADIUS - (degrees % 90 === 0 ? 9 : 6))}`;
+  })
+  .join('');
+
+/** The half of the dial behind a shore that faces north. */
+const LAND_PATH = `M${RADIUS} 0A${RADIUS} ${RADIUS} 0 0 1 ${-RADIUS} 0Z`;
+
+/** An arrow from the north to the centre. `weight` is from 0 to 1. */
+function createArrowPath(weight: number): string {
+  const shaft = 0.4 + 1.8 * weight;
+  const head = 3.5 + 3.5 * weight;
+  const neckY = -ARROW_TIP_RADIUS - 1.6 * head;
+  const tailY = -ARROW_TAIL_RADIUS;
+  return `M0 ${-ARROW_TIP_RADIUS}L${head} ${neckY}H${shaft}V${tailY}H${-shaft}V${neckY}H${-head}Z`;
+}
+
+interface SwellCompassProps {
+  partitions: SwellPartition[];
+  shoreFacing: number | null;
+}
+
+/** Each train as an arrow whose weight follows its height, and the side on which the land lies. */
+export function SwellCompass({ partitions, shoreFacing }: SwellCompassProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  // The tallest train is drawn first, so that it cannot hide a smaller one from the same direction.
+  const trains = [...partitions].sort((first, second) => second.height - first.height);
+  const maxHeight = trains[0]?.height || 1;
+
+  return (
+    <View aria-hidden>
+      <Svg width={SIZE} height={SIZE} viewBox={`${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`}>
+        <Circle r={RADIUS} fill={palette.compassWater} />
+        {shoreFacing !== null && (
+          <Path d={LAND_PATH} fill={palette.compassLand} transform={`rotate(${shoreFacing})`} />
+        )}
+        <Path d={TICKS_PATH} stroke={palette.secondaryText} strokeOpacity={0.55} />
+        {trains.map((train, index) => (
+          <Path
+            key={index}
+            d={createArrowPath(train.height / maxHeight)}
+            fill={palette[getTrainColor(train)]}
+            stroke={palette[getTrainColor(train)]}
+            strokeWidth={1.5}
+            strokeLinejoin="round"
+            transform={`rotate(${train.direction})`}
+          />
+        ))}
+      </Svg>
+      <Text
+        variant="footnote"
+        color="secondaryText"
+        weight="700"
+        maxScale={0.9}
+        style={styles.north}
+      >
+        {t('format.compassSymbols.N')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ north: { position: 'absolute', top: 0, alignSelf: 'center' } });

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { WIND_RELATION_COLORS } from '@/forecast/windColors';
+import type { Phrase } from '@/format/quantity';
+import { useFormatter } from '@/format/useFormatter';
+import { getWindRelation } from '@/places/windRelation';
+import { DirectionArrow } from '@/ui/DirectionArrow';
+import { StatTile } from '@/ui/StatTile';
+import { Text } from '@/ui/Text';
+
+export interface Wind {
+  speed: number;
+  direction: number;
+  gust?: number | null;
+}
+
+export function WindTile({ wind, shoreFacing }: { wind: Wind; shoreFacing: number | null }) {
+  const { t } = useTranslation();
+  const { formatWindSpeed, formatDirection } = useFormatter();
+  const { speed, direction, gust = null } = wind;
+  const relation = shoreFacing === null ? null : getWindRelation(shoreFacing, direction);
+  const color = relation ? WIND_RELATION_COLORS[relation] : 'secondaryText';
+
+  const describeGusts = (form: keyof Phrase) =>
+    gust === null ? null : t('spot.wind.gusts', { speed: formatWindSpeed(gust)[form] });
+  const describeOrigin = (form: keyof Phrase) =>
+    t('waves.from', { direction: formatDirection(direction)[form] });
+
+  return (
+    <StatTile
+      title={relation ? t(`spot.wind.titles.${relation}`) : t('waves.wind')}
+      titleColor={color}
+      quantity={formatWindSpeed(speed)}
+      valueIcon={<DirectionArrow fromDegrees={direction} size={22} color={color} />}
+      detail={
+        <>
+          <Text variant="label">{describeOrigin('text')}</Text>
+          {gust !== null && `\n${describeGusts('text')}`}
+        </>
+      }
+      spokenDetail={[describeOrigin('spoken'), describeGusts('spoken')].filter(Boolean).join(', ')}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useZonedFormatter } from '@/forecast/hooks/useZonedFormatter';
+import { useFormatter } from '@/format/useFormatter';
+import { IconBadge } from '@/ui/IconBadge';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+
+import { getNextExtremes, type TideExtreme } from '../tidePrediction';
+import type { TideProps } from './TideTile';
+
+/** The next high and low after `time`, and where the prediction comes from. */
+export function TideSection({ tides, time, timeZone }: TideProps) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const { station, distanceMeters, prediction } = tides;
+  const extremes = getNextExtremes(prediction, new Date(time)).slice(0, 2);
+
+  return (
+    <Section title={t('spot.tide.title')}>
+      <ListGroup>
+        {extremes.map((extreme, index) => (
+          <ExtremeRow key={index} extreme={extreme} timeZone={timeZone} />
+        ))}
+      </ListGroup>
+      <Text variant="caption" color="secondaryText" style={styles.station}>
+        {t('spot.tide.station', {
+          name: station.name,
+          distance: formatDistance(distanceMeters).text,
+          datum: station.datum,
+        })}
+      </Text>
+      <Text variant="footnote" color="secondaryText" style={styles.attribution}>
+        {station.attribution}
+      </Text>
+    </Section>
+  );
+}
+
+function ExtremeRow({ extreme, timeZone }: { extreme: TideExtreme; timeZone: string }) {
+  const { t } = useTranslation();
+  const { formatTime, formatDay } = useZonedFormatter(timeZone);
+  const level = useFormatter().formatHeight(extreme.levelMeters);
+  const day = formatDay(extreme.time);
+  const title = t('spot.tide.next', {
+    kind: t(`spot.tide.${extreme.kind}`),
+    time: formatTime(extreme.time),
+  });
+
+  return (
+    <ListRow
+      leading={<IconBadge icon={extreme.kind === 'high' ? 'highTide' : 'lowTide'} />}
+      title={title}
+      subtitle={day}
+      label={`${title}, ${day}, ${level.spoken}`}
+      trailing={<Text variant="headline">{level.text}</Text>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  station: { paddingHorizontal: 14, paddingTop: 6 },
+  attribution: { paddingHorizontal: 14, paddingTop: 2 },
+});
