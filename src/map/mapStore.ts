@@ -18,9 +18,16 @@ interface MapState {
   selection: MapSelection | null;
   /** The valid time chosen on the timeline; null shows the current hour. */
   forecastTime: string | null;
+  /** True after the first wave frame, which background work waits for. */
+  hasDrawnWaves: boolean;
 }
 
-export const mapStore = proxy<MapState>({ view: null, selection: null, forecastTime: null });
+export const mapStore = proxy<MapState>({
+  view: null,
+  selection: null,
+  forecastTime: null,
+  hasDrawnWaves: false,
+});
 
 export function getCamera(): Camera {
   return { ...(mapStore.view?.camera ?? savedCameraStore.state) };
@@ -37,4 +44,8 @@ export function setSelection(selection: MapSelection | null): void {
 
 export function setForecastTime(forecastTime: string | null): void {
   mapStore.forecastTime = forecastTime;
+}
+
+export function markWavesDrawn(): void {
+  mapStore.hasDrawnWaves = true;
 }

@@ -27,7 +27,12 @@ export async function launchApp(phone: FakePhone, initialUrl = '/') {
     await cleanup();
     getQueryClient(services).clear();
     dismissToast();
-    Object.assign(mapStore, { view: null, selection: null, forecastTime: null });
+    Object.assign(mapStore, {
+      view: null,
+      selection: null,
+      forecastTime: null,
+      hasDrawnWaves: false,
+    });
   };
   await advanceTime(100);
 }
