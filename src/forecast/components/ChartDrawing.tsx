@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getNightIntervals } from '@/places/sunTimes';
-import type { Surroundings } from '@/spot/hooks/useSurroundings';
 import { createThemedStyles } from '@/ui/theme';
 
 import type { ChartLayout } from '../chartLayout';
+import type { Surroundings } from '../hooks/useSurroundings';
 import { TideLane } from './TideLane';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 import { WaveLane } from './WaveLane';

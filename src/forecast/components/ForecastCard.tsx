@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import type { GridCell } from '@/api/types';
-import type { Surroundings } from '@/spot/hooks/useSurroundings';
 import { Card } from '@/ui/Card';
 
+import { getStepTime } from '../forecastSteps';
 import type { ForecastSelection } from '../hooks/useForecastSelection';
+import type { Surroundings } from '../hooks/useSurroundings';
 import { DaySelector } from './DaySelector';
 import { ForecastChart } from './ForecastChart';
 import { SelectedTimeRow } from './SelectedTimeRow';
@@ -23,7 +24,7 @@ export function ForecastCard({ steps, selection, surroundings }: ForecastProps) 
       <DaySelector
         steps={steps}
         timeZone={timeZone}
-        selectedTime={selection.time}
+        selectedTime={getStepTime(selection.step)}
         onSelect={selection.jumpTo}
       />
       <SelectedTimeRow selection={selection} timeZone={timeZone} />

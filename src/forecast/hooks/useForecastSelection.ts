@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useState } from 'react';
 
 import type { GridCell } from '@/api/types';
@@ -5,6 +6,9 @@ import { mapStore } from '@/map/mapStore';
 import { findClosestStep } from '@/waves/modelTime';
 
 import { getStepTime } from '../forecastSteps';
+
+/** Half the interval of 3-hourly steps. A first step that is further ahead follows a gap. */
+const MAX_CURRENT_LEAD_MS = 90 * millisecondsInMinute;
 
 export interface ForecastSelection {
   step: GridCell;
@@ -27,13 +31,21 @@ function getTimelineTime(): number | null {
 export function useForecastSelection(
   steps: readonly GridCell[],
   now: Date,
+  timeZone: string,
 ): ForecastSelection | null {
   const [selectedTime, setSelectedTime] = useState(getTimelineTime);
   const [anchorTime, setAnchorTime] = useState(selectedTime);
 
+  // The selected hour carries over to the next spot, where it can fall on another calendar day.
+  const [anchorTimeZone, setAnchorTimeZone] = useState(timeZone);
+  if (anchorTimeZone !== timeZone) {
+    setAnchorTimeZone(timeZone);
+    setAnchorTime(selectedTime);
+  }
+
   const step = findClosestStep(steps, selectedTime ?? now.getTime());
   if (!step) return null;
-  const isNow = step === steps[0];
+  const isNow = step === steps[0] && getStepTime(step) - now.getTime() <= MAX_CURRENT_LEAD_MS;
 
   return {
     step,

@@ -33,6 +33,7 @@ export const spot = {
     localWind: 'Local wind',
     none: 'No distinct swell at this hour',
   },
+  observations: 'Measured at sea',
   tide: {
     title: 'Tide',
     rising: 'Rising',

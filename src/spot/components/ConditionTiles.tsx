@@ -1,7 +1,7 @@
+import type { Surroundings } from '@/forecast/hooks/useSurroundings';
 import { TideTile } from '@/tides/components/TideTile';
 import { TileRow } from '@/ui/StatTile';
 
-import type { Surroundings } from '../hooks/useSurroundings';
 import { WindTile, type Wind } from './WindTile';
 
 interface ConditionTilesProps {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
+import type { Surroundings } from '@/forecast/hooks/useSurroundings';
 import { useFormatter } from '@/format/useFormatter';
 import { Button } from '@/ui/Button';
 import { LoadError } from '@/ui/LoadError';
@@ -8,7 +9,6 @@ import { Notice } from '@/ui/Notice';
 import { useOpenWaterLabel } from '@/waves/hooks/useOpenWaterLabel';
 
 import { useMapSample } from '../hooks/useMapSample';
-import type { Surroundings } from '../hooks/useSurroundings';
 import { ConditionTiles } from './ConditionTiles';
 import { SpotSkeleton } from './SpotSkeleton';
 import { WaveCard } from './WaveCard';

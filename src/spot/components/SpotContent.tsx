@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ForecastCard } from '@/forecast/components/ForecastCard';
 import type { ForecastSelection } from '@/forecast/hooks/useForecastSelection';
+import type { Surroundings } from '@/forecast/hooks/useSurroundings';
 import type { Phrase } from '@/format/quantity';
 import { useNow } from '@/format/useNow';
 import { TideSection } from '@/tides/components/TideSection';
@@ -9,11 +10,11 @@ import { Notice } from '@/ui/Notice';
 import { StateMessage } from '@/ui/StateMessage';
 
 import type { SpotForecast } from '../hooks/useSpotForecast';
-import type { Surroundings } from '../hooks/useSurroundings';
 import { ConditionTiles } from './ConditionTiles';
 import { DaylightSection } from './DaylightSection';
 import { LandMessage } from './LandMessage';
 import { MapValues } from './MapValues';
+import { Observations } from './Observations';
 import { SpotFooter } from './SpotFooter';
 import { SpotSkeleton } from './SpotSkeleton';
 import { SwellSection } from './SwellSection';
@@ -74,6 +75,7 @@ export function SpotContent({
           <SwellSection partitions={step.partitions} />
         </>
       )}
+      <Observations point={point} />
       {tides && <TideSection tides={tides} time={time} timeZone={timeZone} />}
       <DaylightSection point={point} time={time} timeZone={timeZone} />
       <SpotFooter point={point} step={step} />

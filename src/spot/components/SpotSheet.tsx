@@ -1,21 +1,21 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useForecastSelection } from '@/forecast/hooks/useForecastSelection';
+import { useSurroundings } from '@/forecast/hooks/useSurroundings';
 import { useZonedFormatter } from '@/forecast/hooks/useZonedFormatter';
 import { getHoursAheadOfPhone } from '@/forecast/zonedTime';
 import { useFormatter } from '@/format/useFormatter';
 import { useNow } from '@/format/useNow';
 import { useMapSelection } from '@/map/hooks/useMapSelection';
-import { getSpotHref } from '@/map/sheetLinks';
 import { useSpotTitle } from '@/places/hooks/useSpotTitle';
-import { IconButton } from '@/ui/IconButton';
+import { useRecordRecent } from '@/saved/hooks/useRecordRecent';
+import type { SpotSubject } from '@/saved/subject';
 import { Sheet } from '@/ui/Sheet';
 import { useOpenWaterLabel } from '@/waves/hooks/useOpenWaterLabel';
 
 import { useSpotForecast } from '../hooks/useSpotForecast';
-import { useSurroundings } from '../hooks/useSurroundings';
 import type { SpotParams } from '../spotParams';
+import { SpotActions } from './SpotActions';
 import { SpotContent } from './SpotContent';
 
 export function SpotSheet({ point, name }: SpotParams) {
@@ -25,13 +25,17 @@ export function SpotSheet({ point, name }: SpotParams) {
   const title = useSpotTitle(point, name);
   const forecast = useSpotForecast(point, now);
   const surroundings = useSurroundings(point, forecast.isWater);
-  const selection = useForecastSelection(forecast.steps, now);
+  const selection = useForecastSelection(forecast.steps, now, surroundings.timeZone);
   const { formatDayAndHour } = useZonedFormatter(surroundings.timeZone);
 
   const [cell] = forecast.steps;
   const openWaterLabel = useOpenWaterLabel(point, cell);
   const modelPoint = cell && openWaterLabel ? { lat: cell.lat, lon: cell.lon } : null;
   useMapSelection({ kind: 'spot', point, modelPoint }, point);
+
+  const subject: SpotSubject | null =
+    forecast.isWater && title !== null ? { kind: 'spot', ...point, name: title } : null;
+  useRecordRecent(subject);
 
   const forecastTime = selection && !selection.isNow ? selection.time : null;
 
@@ -42,24 +46,12 @@ export function SpotSheet({ point, name }: SpotParams) {
     return isPhoneTime ? time : t('forecast.localTime', { time });
   }
 
-  function openShareSheet() {
-    const time = forecastTime === null ? undefined : selection?.step.validTime;
-    const params = { subject: 'spot', ...getSpotHref(point, name).params, time };
-    router.push({ pathname: '/share/[subject]', params });
-  }
-
   return (
     <Sheet
       title={title}
       subtitle={formatSubtitle()}
       subtitleColor={forecastTime === null ? 'secondaryText' : 'accent'}
-      actions={
-        <>
-          {selection && (
-            <IconButton icon="share" label={t('common.share')} onPress={openShareSheet} />
-          )}
-        </>
-      }
+      actions={subject && <SpotActions subject={subject} selection={selection} />}
     >
       <SpotContent
         forecast={forecast}
