@@ -5,7 +5,7 @@ import type { Camera } from './messages';
 /** Shows about 100 km of coast. */
 export const COASTAL_ZOOM = 8;
 
-const GLOBE_ZOOM = 1.6;
+const GLOBE_ZOOM = 1.8;
 const COARSE_STEP_DEGREES = 0.25;
 
 /** Snaps to 0.25° and zoom 8 or less, so that a stored or shared camera cannot locate the user. */

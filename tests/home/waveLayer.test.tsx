@@ -1,19 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { createProblemResponse } from '../support/fakeApi';
 import { createFakePhone } from '../support/fakePhone';
 import { createGrid, getValidTime, NOW } from '../support/fixtures';
-import { advanceTime, launchApp } from '../support/launchApp';
+import { advanceTime, launchApp, setAppState } from '../support/launchApp';
 
 const MINUTE_MS = 60_000;
-
-function setAppState(state: string) {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.filter(([type]) => type === 'change');
-  return act(async () => listeners.forEach(([, listener]) => listener(state)));
-}
 
 test('the first launch draws the current step and names its hour', async () => {
   const phone = createFakePhone();

@@ -2,8 +2,8 @@ import { LOCATION_PRESETS } from '../../dev/preview/controls';
 import { expect } from '../e2e/support/app';
 import { defineScreenshot } from './capture';
 
-const PACIFIC = { lat: 30, lon: -145, zoom: 1.6 };
-const ATLANTIC = { lat: 40, lon: -35, zoom: 1.6 };
+const PACIFIC = { lat: 30, lon: -145, zoom: 1.8 };
+const ATLANTIC = { lat: 40, lon: -35, zoom: 1.8 };
 const BAY_AREA = { lat: 37.25, lon: -122.5, zoom: 7.2 };
 
 defineScreenshot('map-globe', async (app) => {

@@ -1,5 +1,6 @@
 import { act, cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { getQueryClient } from '@/api/queryClient';
 import { mapStore } from '@/map/mapStore';
@@ -39,4 +40,11 @@ export async function launchApp(phone: FakePhone, initialUrl = '/') {
 
 export async function advanceTime(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export function setAppState(state: string) {
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.filter(([type]) => type === 'change');
+  return act(async () => listeners.forEach(([, listener]) => listener(state)));
 }

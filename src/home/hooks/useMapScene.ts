@@ -4,7 +4,7 @@ import { useSnapshot } from 'valtio';
 import { useIsForeground } from '@/api/connectivity';
 import { useBuoyMarkers } from '@/buoys/hooks/useBuoyMarkers';
 import { mapStore } from '@/map/mapStore';
-import type { MapInsets, MapScene, ModelTextures } from '@/map/messages';
+import type { MapInsets, MapScene, MapSelection, ModelTextures } from '@/map/messages';
 import { useReportMarkers } from '@/reports/hooks/useReportMarkers';
 import { useSettings } from '@/settings/settingsStore';
 import { coverageStore, HALF_DETENT } from '@/ui/presentation';
@@ -13,11 +13,16 @@ import { useIsMotionReduced } from '@/ui/useIsMotionReduced';
 
 export function useMapScene(textures: ModelTextures | null, insets: MapInsets): MapScene {
   const { windLayer } = useSettings();
-  const { selection } = useSnapshot(mapStore);
+  const { selection, forecastTime } = useSnapshot(mapStore);
   const isCovered = useSnapshot(coverageStore).fraction > HALF_DETENT;
   const isForeground = useIsForeground();
   const isMotionReduced = useIsMotionReduced();
   const visibleWindMode = isMotionReduced ? 'arrows' : 'particles';
+  const buoys = useBuoyMarkers();
+  const reports = useReportMarkers();
+  // Buoys and reports describe the present, so over a forecast they show only for their own sheet.
+  const isLayerVisible = (kind: MapSelection['kind']) =>
+    forecastTime === null || selection?.kind === kind;
 
   return {
     colorScheme: use(ColorSchemeContext),
@@ -26,8 +31,8 @@ export function useMapScene(textures: ModelTextures | null, insets: MapInsets): 
     insets,
     textures,
     windMode: windLayer ? visibleWindMode : 'off',
-    buoys: useBuoyMarkers(),
-    reports: useReportMarkers(),
+    buoys: isLayerVisible('buoy') ? buoys : [],
+    reports: isLayerVisible('report') ? reports : [],
     selection,
   };
 }

@@ -5,6 +5,12 @@ import type { Settings } from '@/settings/settingsStore';
 
 import { CONTROLS_STORAGE_KEY, type PreviewControls } from '../../../dev/preview/controls';
 
+declare global {
+  interface Window {
+    mapMessages: PageMessage[];
+  }
+}
+
 export const MONTEREY_BAY: Camera = { lat: 36.8, lon: -122.1, zoom: 8 };
 
 export interface LaunchOptions {
