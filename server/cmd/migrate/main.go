@@ -9,17 +9,15 @@ import (
 
 	"offing/server/internal/coastline/coastlinedata"
 	"offing/server/internal/database"
+	"offing/server/internal/process"
 )
 
 func main() {
-	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
-	if err := run(context.Background(), os.Getenv("DATABASE_URL"), logger); err != nil {
-		logger.Error("migration failed", "error", err)
-		os.Exit(1)
-	}
+	process.Run(run)
 }
 
-func run(ctx context.Context, databaseURL string, logger *slog.Logger) error {
+func run(ctx context.Context, logger *slog.Logger) error {
+	databaseURL := os.Getenv("DATABASE_URL")
 	if databaseURL == "" {
 		return errors.New("environment variable DATABASE_URL is required")
 	}
