@@ -1,1 +1,1 @@
-export { NotFoundSheet as default } from '@/ui/NotFoundSheet';
+export { SettingsScreen as default } from '@/settings/components/SettingsScreen';
