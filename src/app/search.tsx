@@ -1,1 +1,1 @@
-export { NotFoundSheet as default } from '@/ui/NotFoundSheet';
+export { SearchScreen as default } from '@/search/components/SearchScreen';

@@ -45,10 +45,9 @@ export function removeSubject(subject: Subject): void {
   state.saved = state.saved.filter((candidate) => candidate !== entry);
 }
 
-/** A blank `name` keeps the present name. */
 export function renameSubject(subject: Subject, name: string): void {
   const entry = findSubject(state.saved, subject);
-  if (entry) entry.name = name.trim() || entry.name;
+  if (entry) entry.name = name;
 }
 
 export function recordRecent(subject: Subject): void {

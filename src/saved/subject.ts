@@ -1,6 +1,8 @@
 import { least } from 'd3-array';
 
-import { getDistanceMeters } from '@/geo/coordinates';
+import type { Buoy } from '@/api/types';
+import { getDistanceMeters, type Coordinates } from '@/geo/coordinates';
+import { getBuoyHref, getSpotHref, type DetailHref } from '@/map/sheetLinks';
 
 export interface SpotSubject {
   kind: 'spot';
@@ -27,9 +29,7 @@ function getSeparationMeters(first: Subject, second: Subject): number {
 }
 
 export function getSubjectKey(subject: Subject): string {
-  return subject.kind === 'buoy'
-    ? `buoy:${subject.id.toUpperCase()}`
-    : `spot:${subject.lat},${subject.lon}`;
+  return subject.kind === 'buoy' ? `buoy:${subject.id}` : `spot:${subject.lat},${subject.lon}`;
 }
 
 export function isSameSubject(first: Subject, second: Subject): boolean {
@@ -42,4 +42,16 @@ export function findSubject(subjects: readonly Subject[], subject: Subject): Sub
     subjects.filter((candidate) => isSameSubject(candidate, subject)),
     (candidate) => getSeparationMeters(candidate, subject),
   );
+}
+
+/** A buoy's position comes from the buoy list, so it is undefined while the list lacks the buoy. */
+export function findSubjectPoint(
+  subject: Subject,
+  buoys: readonly Buoy[] | undefined,
+): Coordinates | undefined {
+  return subject.kind === 'spot' ? subject : buoys?.find(({ id }) => id === subject.id);
+}
+
+export function getSubjectHref(subject: Subject): DetailHref {
+  return subject.kind === 'spot' ? getSpotHref(subject, subject.name) : getBuoyHref(subject.id);
 }

@@ -9,6 +9,7 @@ import { connectQueryManagers } from '@/api/connectivity';
 import { getQueryClient } from '@/api/queryClient';
 import { i18n } from '@/i18n/i18n';
 import { useServices } from '@/platform/services';
+import { SavedDataRefresher } from '@/saved/components/SavedDataRefresher';
 import { useSettings } from '@/settings/settingsStore';
 import { ColorSchemeContext } from '@/ui/theme';
 
@@ -38,6 +39,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
           <ColorSchemeContext value={colorScheme}>
             <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
             {isLoaded && children}
+            {isLoaded && <SavedDataRefresher />}
           </ColorSchemeContext>
         </QueryClientProvider>
       </I18nextProvider>

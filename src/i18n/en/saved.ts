@@ -1,4 +1,25 @@
 export const saved = {
   save: 'Save',
   unsave: 'Remove from saved',
+  heading: 'Saved',
+  recent: 'Recent',
+  sparklineRange: 'Next 5 days',
+  edit: { title: 'Edit', label: 'Rename or remove saved spots' },
+  done: { title: 'Done', label: 'Done editing' },
+  clear: { title: 'Clear', label: 'Clear recent' },
+  rename: 'Name for {{name}}',
+  remove: 'Remove {{name}}',
+  removed: '{{name}} removed',
+  conditions: {
+    text: '{{period}} · {{windSpeed}} {{windDirection}}',
+    spoken: '{{height}}, period {{period}}, wind {{windSpeed}} from the {{windDirection}}',
+  },
+  spokenPeak: 'forecast up to {{height}}',
+  forecast: {
+    loading: 'Loading forecast…',
+    unavailable: 'Couldn’t load the forecast',
+    noCoverage: 'No wave data here',
+    expired: 'Forecast out of date',
+  },
+  noReading: 'No reading',
 } as const;

@@ -1,0 +1,72 @@
+import { max } from 'd3-array';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Phrase } from '@/format/quantity';
+import { useFormatter } from '@/format/useFormatter';
+import { IconBadge } from '@/ui/IconBadge';
+import { ListRow } from '@/ui/ListRow';
+
+import type { ForecastSummary } from '../forecastSummary';
+import type { Subject } from '../subject';
+import { SavedBadge } from './SavedBadge';
+import { Sparkline } from './Sparkline';
+
+export interface SubjectRowProps<RowSubject = Subject> {
+  subject: RowSubject;
+  /** A saved row has a star and a sparkline; a recent one has neither. */
+  isSaved: boolean;
+  onPress: () => void;
+}
+
+interface ConditionsRowProps extends SubjectRowProps {
+  lines: Phrase[];
+  badge: ReactNode;
+  summary?: ForecastSummary;
+}
+
+/** The layout that the rows of spots and buoys share. */
+export function ConditionsRow({
+  subject,
+  isSaved,
+  lines,
+  badge,
+  summary,
+  onPress,
+}: ConditionsRowProps) {
+  const { t } = useTranslation();
+  const { formatHeight } = useFormatter();
+  const peakHeights = isSaved ? summary?.peakHeights : undefined;
+  const spokenParts = [subject.name, ...lines.map((line) => line.spoken)];
+  if (peakHeights) {
+    const height = formatHeight(max(peakHeights, Number) ?? null).spoken;
+    spokenParts.push(t('saved.spokenPeak', { height }));
+  }
+
+  return (
+    <ListRow
+      leading={
+        isSaved ? (
+          <SavedBadge kind={subject.kind} />
+        ) : (
+          <IconBadge icon={subject.kind === 'buoy' ? 'buoy' : 'place'} />
+        )
+      }
+      title={subject.name}
+      subtitle={lines.map((line) => line.text).join('\n')}
+      label={spokenParts.join(', ')}
+      trailing={
+        <View style={styles.trailing}>
+          {peakHeights && <Sparkline heights={peakHeights} />}
+          {badge}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+});

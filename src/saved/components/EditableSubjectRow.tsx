@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
+
+import { playSelectionHaptic } from '@/ui/haptics';
+import { IconButton } from '@/ui/IconButton';
+import { useTextStyle } from '@/ui/Text';
+import { CHIP_RADIUS, createThemedStyles, TOUCH_TARGET_SIZE, usePalette } from '@/ui/theme';
+
+import { removeSubject, renameSubject } from '../savedStore';
+import type { Subject } from '../subject';
+import { SavedBadge } from './SavedBadge';
+
+const MAX_NAME_LENGTH = 60;
+
+/** Each keystroke is stored, so that closing Search loses nothing. A blank field keeps the old name. */
+export function EditableSubjectRow({ subject }: { subject: Subject }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const { fontSize, fontWeight } = useTextStyle('headline', 1.5);
+  const [originalName] = useState(subject.name);
+  const [text, setText] = useState(subject.name);
+
+  function changeName(newText: string) {
+    setText(newText);
+    renameSubject(subject, newText.trim() || originalName);
+  }
+
+  function removeRow() {
+    playSelectionHaptic();
+    AccessibilityInfo.announceForAccessibility(t('saved.removed', { name: subject.name }));
+    removeSubject(subject);
+  }
+
+  return (
+    <View style={styles.row}>
+      <SavedBadge kind={subject.kind} />
+      <TextInput
+        aria-label={t('saved.rename', { name: originalName })}
+        value={text}
+        onChangeText={changeName}
+        placeholder={originalName}
+        placeholderTextColor={palette.secondaryText}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        allowFontScaling={false}
+        style={[styles.input, { fontSize, fontWeight }]}
+      />
+      <IconButton
+        icon="delete"
+        color="error"
+        background={null}
+        label={t('saved.remove', { name: subject.name })}
+        onPress={removeRow}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingLeft: 14,
+      paddingRight: 6,
+      paddingVertical: 6.5,
+    },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: TOUCH_TARGET_SIZE,
+      marginLeft: 6,
+      paddingHorizontal: 12,
+      borderRadius: CHIP_RADIUS,
+      backgroundColor: palette.sheet,
+      color: palette.text,
+    },
+  }),
+);

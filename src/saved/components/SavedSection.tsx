@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListGroup } from '@/ui/ListGroup';
+
+import { getSubjectKey, type Subject } from '../subject';
+import { ActionHeading } from './ActionHeading';
+import { EditableSubjectRow } from './EditableSubjectRow';
+import { SubjectList } from './SubjectList';
+
+export interface SubjectSectionProps {
+  subjects: readonly Subject[];
+  onOpen: (subject: Subject) => void;
+}
+
+export function SavedSection({ subjects, onOpen }: SubjectSectionProps) {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  const actionName = isEditing ? 'done' : 'edit';
+
+  return (
+    <View>
+      <ActionHeading
+        title={t('saved.heading')}
+        detail={isEditing ? undefined : t('saved.sparklineRange')}
+        action={{
+          title: t(`saved.${actionName}.title`),
+          label: t(`saved.${actionName}.label`),
+          onPress: () => setIsEditing(!isEditing),
+        }}
+      />
+      {isEditing ? (
+        <ListGroup>
+          {subjects.map((subject) => (
+            <EditableSubjectRow key={getSubjectKey(subject)} subject={subject} />
+          ))}
+        </ListGroup>
+      ) : (
+        <SubjectList subjects={subjects} isSaved onOpen={onOpen} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/format/useFormatter';
+import { HeightBadge } from '@/waves/components/HeightBadge';
+import { useOpenWaterLabel } from '@/waves/hooks/useOpenWaterLabel';
+
+import { useForecastSummary } from '../hooks/useForecastSummary';
+import type { SpotSubject } from '../subject';
+import { BadgeSkeleton } from './BadgeSkeleton';
+import { ConditionsRow, type SubjectRowProps } from './ConditionsRow';
+
+export function SpotSubjectRow(props: SubjectRowProps<SpotSubject>) {
+  const { t } = useTranslation();
+  const { formatCompassPoint, formatHeight, formatPeriod, formatWindSpeed } = useFormatter();
+  const forecast = useForecastSummary(props.subject);
+  const openWaterLabel = useOpenWaterLabel(props.subject, forecast.summary?.currentStep);
+
+  if (forecast.status !== 'ready') {
+    const text = t(`saved.forecast.${forecast.status}`);
+    const badge = forecast.status === 'loading' ? <BadgeSkeleton /> : <HeightBadge meters={null} />;
+    return <ConditionsRow {...props} lines={[{ text, spoken: text }]} badge={badge} />;
+  }
+
+  const { hs, tp, windSpeed, windDir } = forecast.summary.currentStep;
+  const describeConditions = (form: 'text' | 'spoken') =>
+    t(`saved.conditions.${form}`, {
+      height: formatHeight(hs)[form],
+      period: formatPeriod(tp)[form],
+      windSpeed: formatWindSpeed(windSpeed)[form],
+      windDirection: formatCompassPoint(windDir)[form],
+    });
+  const conditions = { text: describeConditions('text'), spoken: describeConditions('spoken') };
+
+  return (
+    <ConditionsRow
+      {...props}
+      lines={openWaterLabel ? [conditions, openWaterLabel] : [conditions]}
+      badge={<HeightBadge meters={hs} />}
+      summary={forecast.summary}
+    />
+  );
+}

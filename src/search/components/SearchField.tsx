@@ -1,0 +1,80 @@
+import { useRef, type ComponentRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
+import { useTextStyle } from '@/ui/Text';
+import { createThemedStyles, ROUND_RADIUS, SCREEN_MARGIN, usePalette } from '@/ui/theme';
+
+const MAX_QUERY_LENGTH = 80;
+
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField(props: SearchFieldProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { secondaryText } = usePalette();
+  const { fontSize } = useTextStyle('headline', 1.25);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  function clearText() {
+    props.onChangeText('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextInput
+        ref={inputRef}
+        role="searchbox"
+        aria-label={t('search.placeholder')}
+        placeholder={t('search.placeholder')}
+        placeholderTextColor={secondaryText}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        enterKeyHint="search"
+        submitBehavior="submit"
+        allowFontScaling={false}
+        style={[styles.input, props.value !== '' && styles.inputWithText, { fontSize }]}
+        {...props}
+      />
+      <View style={styles.icon}>
+        <Icon name="search" size={20} color="secondaryText" />
+      </View>
+      {props.value !== '' && (
+        <IconButton
+          icon={<Icon name="close" size={18} color="secondaryText" />}
+          label={t('search.clear')}
+          background={null}
+          style={styles.clearButton}
+          onPress={clearText}
+        />
+      )}
+    </View>
+  );
+}
+
+// The input fills the capsule, so that a tap anywhere on it gives the focus.
+const useStyles = createThemedStyles((palette) =>
+  StyleSheet.create({
+    field: { marginHorizontal: SCREEN_MARGIN, marginBottom: 4, justifyContent: 'center' },
+    input: {
+      height: 46,
+      paddingLeft: 42,
+      paddingRight: 12,
+      borderRadius: ROUND_RADIUS,
+      backgroundColor: palette.controlFill,
+      color: palette.text,
+    },
+    inputWithText: { paddingRight: 44 },
+    icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+    clearButton: { position: 'absolute', right: 2 },
+  }),
+);
