@@ -24,6 +24,7 @@ function useForecastDays(steps: readonly GridCell[], timeZone: string): Forecast
 export function DaySelector({ steps, timeZone, selectedTime, onSelect }: DaySelectorProps) {
   const { t } = useTranslation();
   const days = useForecastDays(steps, timeZone);
+  const selectedDay = days.find((day) => selectedTime < day.endTime);
   const axisMaxMeters = getAxisMaxMeters(steps);
 
   return (
@@ -34,7 +35,7 @@ export function DaySelector({ steps, timeZone, selectedTime, onSelect }: DaySele
           day={day}
           timeZone={timeZone}
           axisMaxMeters={axisMaxMeters}
-          isSelected={selectedTime >= day.startTime && selectedTime < day.endTime}
+          isSelected={day === selectedDay}
           onSelect={onSelect}
         />
       ))}

@@ -43,6 +43,11 @@ export function useForecastSelection(
     setAnchorTime(selectedTime);
   }
 
+  function jumpTo(time: number | null) {
+    setSelectedTime(time);
+    setAnchorTime(time);
+  }
+
   const step = findClosestStep(steps, selectedTime ?? now.getTime());
   if (!step) return null;
   const isNow = step === steps[0] && getStepTime(step) - now.getTime() <= MAX_CURRENT_LEAD_MS;
@@ -53,9 +58,6 @@ export function useForecastSelection(
     time: isNow ? now.getTime() : getStepTime(step),
     anchorTime: anchorTime ?? now.getTime(),
     scrubTo: setSelectedTime,
-    jumpTo(time) {
-      setSelectedTime(time);
-      setAnchorTime(time);
-    },
+    jumpTo,
   };
 }
