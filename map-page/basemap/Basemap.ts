@@ -1,7 +1,7 @@
 import { Map as MapLibreMap, type GeoJSONSource, type StyleSpecification } from 'maplibre-gl';
 
 import { wrapLongitude } from '@/geo/coordinates';
-import type { Camera } from '@/map/messages';
+import type { Camera, MapScene } from '@/map/messages';
 
 import { createProjection, FIELD_OF_VIEW_DEGREES, type Projection } from '../globe/projection';
 import { drawIcon } from '../markers/icons';
@@ -9,7 +9,6 @@ import {
   createBuoyFeatures,
   createReportFeatures,
   createSelectionFeatures,
-  type MarkerScene,
 } from '../markers/markerFeatures';
 import { createAreaLayers, SYMBOL_LAYERS } from '../markers/markerLayers';
 import { BASEMAP_KEY } from './AppBasemapSource';
@@ -18,6 +17,7 @@ import { createInversionLayer } from './landMask';
 
 const MIN_ZOOM = 0.9;
 const MAX_ZOOM = 13;
+const LABEL_FADE_DURATION_MS = 150;
 
 /** The MapLibre map: land, labels and markers over transparent water. It owns the camera. */
 export class Basemap {
@@ -27,7 +27,7 @@ export class Basemap {
   constructor(
     container: HTMLElement,
     camera: Camera,
-    private scene: MarkerScene,
+    private scene: MapScene,
     pixelRatio: number,
   ) {
     const map = new MapLibreMap({
@@ -42,7 +42,8 @@ export class Basemap {
       touchPitch: false,
       boxZoom: false,
       attributionControl: false,
-      fadeDuration: 150,
+      // Without a fade, MapLibre places all labels in one frame, which a snapshot waits for.
+      fadeDuration: scene.isMotionReduced ? 0 : LABEL_FADE_DURATION_MS,
     });
     this.map = map;
     map.touchZoomRotate.disableRotation();
@@ -66,13 +67,13 @@ export class Basemap {
     return createProjection(this.getCamera(), clientWidth, clientHeight);
   }
 
-  setScene(scene: MarkerScene): void {
+  setScene(scene: MapScene): void {
     const previous = this.scene;
     this.scene = scene;
     if (this.isStyleLoaded) this.applyChanges(previous);
   }
 
-  private handleStyleLoad(initialScene: MarkerScene): void {
+  private handleStyleLoad(initialScene: MapScene): void {
     this.isStyleLoaded = true;
     const getState = () => ({
       projection: this.getProjection(),
@@ -83,7 +84,7 @@ export class Basemap {
     this.applyChanges(initialScene);
   }
 
-  private applyChanges(previous: MarkerScene): void {
+  private applyChanges(previous: MapScene): void {
     const { scene } = this;
     if (scene.colorScheme !== previous.colorScheme) {
       // MapLibre applies the difference between the styles and keeps the custom layers.
