@@ -3,6 +3,7 @@ import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 /** Each icon's SF Symbol and Material Symbol. */
 export const ICONS = {
   add: ['plus', 'add'],
+  back: ['chevron.left', 'chevron_left'],
   buoy: ['dot.radiowaves.left.and.right', 'sensors'],
   check: ['checkmark', 'check'],
   chevron: ['chevron.right', 'chevron_right'],
