@@ -1,1 +1,1 @@
-export { NotFoundSheet as default } from '@/ui/NotFoundSheet';
+export { LogbookScreen as default } from '@/logbook/components/LogbookScreen';

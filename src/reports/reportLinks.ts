@@ -4,3 +4,8 @@ import { getReportHref } from '@/map/sheetLinks';
 export function getReportGroupHref(id: string, groupIds: readonly string[]) {
   return { ...getReportHref(id), params: { id, group: groupIds.join(',') } };
 }
+
+/** Opens New Report with the content of a failed entry, which it then replaces. */
+export function getReverifyHref(entryId: string) {
+  return { pathname: '/report/new', params: { entryId } } as const;
+}

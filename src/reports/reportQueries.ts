@@ -5,9 +5,11 @@ import { getApiClient, unwrapResponse } from '@/api/client';
 import type { BoundingBox } from '@/geo/coordinates';
 import type { Services } from '@/platform/services';
 
-import { mergeReportList } from './knownReportsStore';
+import { mergeReportList, removeKnownReport } from './knownReportsStore';
+import { fetchReport } from './reportApi';
 import { toRequestBox } from './requestBox';
 
+export const REPORTS_QUERY_KEY = ['reports'] as const;
 const REFRESH_INTERVAL_MS = millisecondsInMinute;
 
 /** Keeps knownReportsStore current for `bounds`; read the reports from the store. */
@@ -26,11 +28,24 @@ export function getReportListQuery(services: Services, bounds: BoundingBox | nul
   }
 
   return queryOptions({
-    queryKey: ['reports', 'list', box],
+    queryKey: [...REPORTS_QUERY_KEY, 'list', box],
     queryFn: box ? ({ signal }) => refreshBox(box, signal) : skipToken,
     staleTime: REFRESH_INTERVAL_MS,
     refetchInterval: REFRESH_INTERVAL_MS,
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
+  });
+}
+
+/** One published report, or null when it has expired or was deleted. */
+export function getReportQuery(services: Services, id: string) {
+  return queryOptions({
+    queryKey: [...REPORTS_QUERY_KEY, 'detail', id],
+    async queryFn() {
+      const report = await fetchReport(services, id);
+      if (!report) removeKnownReport(id);
+      return report;
+    },
+    refetchInterval: REFRESH_INTERVAL_MS,
   });
 }

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { connectQueryManagers } from '@/api/connectivity';
 import { getQueryClient } from '@/api/queryClient';
 import { i18n } from '@/i18n/i18n';
+import { LogbookSync } from '@/logbook/components/LogbookSync';
 import { useServices } from '@/platform/services';
 import { SavedDataRefresher } from '@/saved/components/SavedDataRefresher';
 import { useSettings } from '@/settings/settingsStore';
@@ -39,6 +40,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
           <ColorSchemeContext value={colorScheme}>
             <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
             {isLoaded && children}
+            {isLoaded && <LogbookSync />}
             {isLoaded && <SavedDataRefresher />}
           </ColorSchemeContext>
         </QueryClientProvider>

@@ -1,1 +1,1 @@
-export { NotFoundSheet as default } from '@/ui/NotFoundSheet';
+export { ReportScreen as default } from '@/reports/components/detail/ReportScreen';

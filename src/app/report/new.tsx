@@ -1,1 +1,1 @@
-export { NotFoundSheet as default } from '@/ui/NotFoundSheet';
+export { NewReportScreen as default } from '@/reports/components/form/NewReportScreen';

@@ -4,6 +4,7 @@ import { common } from './common';
 import { forecast } from './forecast';
 import { format } from './format';
 import { location } from './location';
+import { logbook } from './logbook';
 import { map } from './map';
 import { nearYou } from './nearYou';
 import { reports } from './reports';
@@ -20,6 +21,7 @@ export const en = {
   forecast,
   format,
   location,
+  logbook,
   map,
   nearYou,
   reports,

@@ -1,3 +1,5 @@
+import { location } from './location';
+
 export const reports = {
   title: '{{size}}, {{surface}}',
   size: {
@@ -29,5 +31,128 @@ export const reports = {
     label: '{{title}}, {{age}}, {{distance}} from here',
     earlier_one: '{{count}} earlier report',
     earlier_other: '{{count}} earlier reports',
+  },
+  crowdInBadge: { empty: 'Empty', few: 'Few people', crowded: 'Crowded', packed: 'Packed' },
+  sky: {
+    clear: 'Clear',
+    'partly-cloudy': 'Partly cloudy',
+    'mostly-cloudy': 'Mostly cloudy',
+    overcast: 'Overcast',
+  },
+  weather: {
+    title: 'Weather at the time',
+    source: { station: 'From a nearby station', model: 'From the model' },
+    wind: 'Wind',
+    air: 'Air',
+    waves: 'Model waves',
+    from: 'from {{point}}',
+  },
+  form: {
+    title: 'New Report',
+    reverifyTitle: 'Re-verify Report',
+    size: 'Size',
+    surface: 'Surface',
+    shape: 'Shape',
+    crowd: 'Crowd',
+    optional: 'Optional',
+    required: { size: 'Choose a size.', surface: 'Choose a surface.' },
+    note: {
+      label: 'Note',
+      placeholder: 'Add a note',
+      count: '{{length}}/{{maxLength}}',
+      spokenCount: '{{length}} of {{maxLength}} characters',
+      tooLong: 'Shorten the note to 140 characters.',
+      hasAddress: 'Links and email addresses will be left out.',
+    },
+    private: 'Only in my logbook',
+    caption: {
+      public: 'Anonymous. Shown as a blurred area for 24 hours.',
+      offline: 'You’re offline. Posts if you reconnect within 15 minutes.',
+      private: 'Saved on this phone. Nobody else sees it.',
+    },
+    button: {
+      submit: 'Submit',
+      save: 'Save to logbook',
+      locating: 'Checking location…',
+      saving: 'Saving…',
+    },
+    discard: {
+      title: 'Discard your note?',
+      message: 'You haven’t submitted it yet.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+    },
+  },
+  fix: {
+    searching: 'Finding your location…',
+    improving: 'Improving accuracy · within {{accuracy}}',
+    found: 'Location found · within {{accuracy}}',
+    failed: 'Location needed',
+    servicesOff: location.servicesOff,
+    timeout: location.timeout,
+    denied: {
+      title: location.denied.title,
+      message:
+        'A report needs your location to check that you’re at the shore. Only a blurred area is kept.',
+    },
+    approximate: {
+      title: 'Precise location is off',
+      message:
+        'An approximate location can’t show that you’re at the shore. Only a blurred area is kept.',
+    },
+    inaccurate: {
+      title: 'Your location isn’t accurate enough',
+      message:
+        'It’s within {{accuracy}}, and a report needs {{limit}}. Move into the open and try again.',
+    },
+    mocked: {
+      title: 'Your location is simulated',
+      message:
+        'Reports come from people at the shore. Turn off the app or setting that simulates it.',
+    },
+  },
+  refusal: {
+    notAtShore: 'You need to be within 300 m of the shoreline to report.',
+    rateLimited: 'Slow down – try again soon.',
+    lowAccuracy: 'Your location wasn’t accurate enough. Move into the open and try again.',
+    staleFix: 'The location check ran out after 15 minutes. Verify again from the shore.',
+    interrupted: 'Offing closed before it could post, and it never stores your exact location.',
+    invalid: 'The report wasn’t accepted. Try a shorter note, or update Offing.',
+    storage: 'Couldn’t save the report. Check that your phone has free storage.',
+  },
+  toast: {
+    posted: 'Report posted',
+    private: 'Saved to your logbook',
+    offline: 'Saved. It posts if you’re back online within 15 minutes, so don’t quit Offing.',
+    unreachable: 'Saved. Offing will try to post it for 15 minutes, so don’t quit the app.',
+    failed: 'Your report wasn’t posted',
+  },
+  detail: {
+    title: 'Shore report',
+    place: 'Near {{name}}',
+    exactTime: '{{date}}, {{time}}',
+    position: '{{position}} of {{total}} reports',
+    newer: 'Newer report',
+    older: 'Older report',
+    hide: 'Hide this report',
+    delete: 'Delete report',
+    reverify: 'Re-verify',
+    failedTitle: 'This report wasn’t posted',
+    blurred: 'The area is blurred.',
+    leavesInHours: 'The area is blurred. Leaves the map in {{count}} h.',
+    leavesInMinutes: 'The area is blurred. Leaves the map in {{count}} min.',
+    pending: {
+      title: 'Waiting for a connection',
+      message: 'It can be posted for 15 minutes, as long as you don’t quit Offing.',
+    },
+    hidden: {
+      title: 'Report hidden',
+      message: 'You won’t see it on the map. Other people still can.',
+      action: 'Undo',
+    },
+    gone: {
+      title: 'This report is gone',
+      message: 'It expired after 24 hours, or its author deleted it.',
+    },
   },
 } as const;

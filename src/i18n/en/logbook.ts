@@ -1,0 +1,42 @@
+export const logbook = {
+  title: 'Logbook',
+  count_one: '{{count, number}} report',
+  count_other: '{{count, number}} reports',
+  all: 'All',
+  allMonths: 'All months',
+  monthFilter: 'Month',
+  waves: '{{height}} at {{period}}',
+  export: 'Export as CSV',
+  exportFailed: 'Couldn’t export your logbook. Try again.',
+  state: {
+    pending: 'Pending',
+    posted: 'Posted',
+    failed: 'Failed',
+    expired: 'Expired',
+    private: 'Private',
+  },
+  stateSummary: {
+    pending: 'Not on the map yet',
+    posted: 'Only you see the exact time',
+    failed: 'Not on the map',
+    expired: 'No longer on the map',
+    private: 'Only in your logbook',
+  },
+  rowHint: { pending: 'Waiting to post', failed: 'Tap to re-verify' },
+  empty: {
+    title: 'No reports yet – post one from the shore.',
+    message: 'Your logbook keeps every report on this phone, with the weather at the time.',
+    action: 'New report',
+  },
+  readError: {
+    title: 'Couldn’t open your logbook',
+    message: 'Check that your phone has free storage and that Offing is up to date.',
+  },
+  delete: {
+    action: 'Delete',
+    title: 'Delete this report?',
+    message: 'It will be removed from your logbook. This can’t be undone.',
+    postedMessage: 'It will be removed from your logbook and from the map. This can’t be undone.',
+    failed: 'Couldn’t delete the report. Try again.',
+  },
+} as const;
