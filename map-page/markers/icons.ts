@@ -14,7 +14,7 @@ export type Icon =
       label: string;
       color: string;
     }
-  | { kind: 'reportCount'; count: number }
+  | { kind: 'reportCount'; count: number; hasCore: boolean }
   | { kind: 'spot' }
   | { kind: 'modelPoint' };
 
@@ -63,6 +63,7 @@ export function drawIcon(iconId: string, pixelRatio: number): ImageData {
     case 'reportCount':
       setSize(24);
       if (icon.count > 1) drawReportCount(context, icon.count);
+      else if (icon.hasCore) drawReportCore(context);
       break;
     case 'spot':
       setSize(40);
@@ -115,6 +116,11 @@ function drawReportCount(context: Context, count: number): void {
   context.fillStyle = WHITE;
   const label = count > 99 ? '99+' : String(count);
   context.fillText(label, 0, context.measureText(label).actualBoundingBoxAscent / 2);
+}
+
+function drawReportCore(context: Context): void {
+  fillCircle(context, 5.5, WHITE);
+  fillCircle(context, 4, palettes.light.report);
 }
 
 function fillCircle(context: Context, radius: number, color: string): void {

@@ -8,6 +8,12 @@ import { getHeightColor } from '@/waves/heightScale';
 import { getIconId, type BuoyState } from './icons';
 import { getTrueBlobRadius, groupReports } from './reportGroups';
 
+/**
+ * Zoomed out, a soft orange blob looks like a storm, so it gets a solid core. Closer in, a core
+ * would suggest an exact position.
+ */
+const CORE_MAX_ZOOM = 7;
+
 export type MarkerScene = Pick<MapScene, 'colorScheme' | 'buoys' | 'reports' | 'selection'>;
 
 export function createBuoyFeatures({ buoys, colorScheme }: MarkerScene): FeatureCollection {
@@ -31,7 +37,11 @@ export function createReportFeatures({ reports }: MarkerScene, zoom: number): Fe
         reportIds: JSON.stringify(group.ids),
         ageFraction: group.ageFraction,
         radiusAtZoom0: getTrueBlobRadius(group.lat, 0),
-        icon: getIconId({ kind: 'reportCount', count: group.ids.length }),
+        icon: getIconId({
+          kind: 'reportCount',
+          count: group.ids.length,
+          hasCore: zoom < CORE_MAX_ZOOM,
+        }),
       }),
     ),
   );

@@ -84,7 +84,7 @@ export const SYMBOL_LAYERS: LayerSpecification[] = [
       'symbol-sort-key': ['get', 'sortKey'],
     },
   },
-  // A single report's icon is empty; it keeps labels and buoys off the blob.
+  // A single report's icon can be empty; it still keeps labels and buoys off the blob.
   {
     id: 'reportCounts',
     type: 'symbol',

@@ -19,7 +19,7 @@ export interface DataTexture {
 }
 
 export interface ModelTextures {
-  /** Identifies the model step; the page decodes each id once. */
+  /** Identifies the model step; the page skips decoding the id that it already shows. */
   id: string;
   height: DataTexture;
   wind: DataTexture;

@@ -69,7 +69,7 @@ const dark: Palette = {
   mapLand: '#242C38',
   mapBorder: '#434E5C',
   mapLabel: '#C3CCD8',
-  mapWaterWithoutData: '#26364B',
+  mapWaterWithoutData: '#2F445F',
   mapReport: '#FF7A45',
 };
 
