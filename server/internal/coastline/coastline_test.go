@@ -59,8 +59,31 @@ func TestWorldShoreline(t *testing.T) {
 	t.Run("accepts beaches and harbours", func(t *testing.T) {
 		for name, position := range map[string]point{
 			"Santa Cruz": {36.9515, -122.0262}, "Bondi": {-33.8915, 151.2767}, "Sydney Opera House": {-33.8568, 151.2153},
+			"Venice": {45.4332, 12.34}, "Annapolis": {38.977, -76.485}, "Sydney's South Head": {-33.8365, 151.2815},
+			"Maasvlakte, on reclaimed land": {51.96, 3.965},
 		} {
 			assert.True(t, checkPoint(t, pool, position), name)
+		}
+	})
+
+	t.Run("accepts a beach on each Great Lake", func(t *testing.T) {
+		for name, position := range map[string]point{
+			"Marquette": {46.5495, -87.379}, "Chicago": {41.9146, -87.6245}, "Kincardine": {44.1765, -81.642},
+			"Cleveland": {41.489, -81.74}, "Rochester": {43.2595, -77.606},
+		} {
+			assert.True(t, checkPoint(t, pool, position), name)
+		}
+	})
+
+	t.Run("refuses the middle of a harbour mouth", func(t *testing.T) {
+		for name, position := range map[string]point{"Sydney Heads": {-33.8282, 151.2912}, "Annapolis": {38.962, -76.457}} {
+			assert.False(t, checkPoint(t, pool, position), name)
+		}
+	})
+
+	t.Run("refuses other lakes", func(t *testing.T) {
+		for name, position := range map[string]point{"Lake Geneva": {46.506, 6.627}, "Lake Champlain": {44.477, -73.221}} {
+			assert.False(t, checkPoint(t, pool, position), name)
 		}
 	})
 

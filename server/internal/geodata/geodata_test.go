@@ -1,19 +1,19 @@
 package geodata
 
 import (
-	"bytes"
-	"compress/gzip"
 	"log/slog"
 	"os/exec"
 	"testing"
 
-	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"offing/server/internal/coastline"
+	"offing/server/internal/coastline/coastlinedata"
 	"offing/server/internal/database/databasetest"
 )
+
+var discardLogger = slog.New(slog.DiscardHandler)
 
 // The description column of each file in testdata explains its shapes.
 var testSources = Sources{
@@ -40,7 +40,7 @@ func requireGDAL(t *testing.T) {
 func buildFrom(t *testing.T, sources Sources) (Output, error) {
 	t.Helper()
 	requireGDAL(t)
-	return Build(t.Context(), databasetest.NewURL(t), sources, slog.New(slog.DiscardHandler))
+	return Build(t.Context(), databasetest.NewURL(t), sources, discardLogger)
 }
 
 func buildTestOutput(t *testing.T) Output {
@@ -50,24 +50,11 @@ func buildTestOutput(t *testing.T) Output {
 	return output
 }
 
-func importShoreline(t *testing.T, content []byte) *pgxpool.Pool {
-	t.Helper()
-	pool := databasetest.NewPool(t)
-	connection, err := pool.Acquire(t.Context())
-	require.NoError(t, err)
-	defer connection.Release()
-	rows, err := gzip.NewReader(bytes.NewReader(content))
-	require.NoError(t, err)
-	_, err = connection.Conn().PgConn().CopyFrom(t.Context(), rows, `
-		CREATE TABLE staging (twkb bytea);
-		COPY staging FROM STDIN WITH (FORMAT binary);
-		INSERT INTO shoreline SELECT ST_SetSRID(ST_GeomFromTWKB(twkb), 4326) FROM staging`)
-	require.NoError(t, err)
-	return pool
-}
-
 func TestBuildShoreline(t *testing.T) {
-	pool := importShoreline(t, buildTestOutput(t).Shoreline)
+	content := buildTestOutput(t).Shoreline
+	pool := databasetest.NewPool(t)
+	require.NoError(t, coastlinedata.ImportContent(t.Context(), pool, content, discardLogger))
+
 	testCases := []struct {
 		name     string
 		lat, lon float64
@@ -82,6 +69,9 @@ func TestBuildShoreline(t *testing.T) {
 		{"river above the harbour is not shore", 10.505, 10.8, false},
 		{"reclaimed land keeps its coast", 10.545, 10, true},
 		{"former coast behind reclaimed land is not shore", 10.545, 10.05, false},
+		{"port with confirmed docks keeps its outer coast", 12.05, 12.15, true},
+		{"headland that GSHHG lacks keeps its coast", 14.49, 15, true},
+		{"mouth beside that headland is not shore", 14.51, 15, false},
 		{"antimeridian on land is not shore", -16.5, 180, false},
 		{"coast at the antimeridian is shore", -17, 180, true},
 		{"Great Lake edge is shore", 43.5, -87.5, true},
