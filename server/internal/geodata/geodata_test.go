@@ -99,7 +99,9 @@ func TestBuildShoreline(t *testing.T) {
 }
 
 func TestBuildIsDeterministic(t *testing.T) {
-	assert.Equal(t, buildTestOutput(t), buildTestOutput(t))
+	first, second := buildTestOutput(t), buildTestOutput(t)
+
+	assert.Equal(t, first, second)
 }
 
 func TestBuildNamesAnUnreadableSource(t *testing.T) {
