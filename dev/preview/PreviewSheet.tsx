@@ -1,5 +1,5 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,14 +14,20 @@ interface PreviewSheetProps {
 export function PreviewSheet({ options, isFocused, onDetentChange, children }: PreviewSheetProps) {
   const availableHeight = useWindowDimensions().height - useSafeAreaInsets().top;
   const detents = Array.isArray(options.sheetAllowedDetents) ? options.sheetAllowedDetents : [1];
-  const [chosenIndex, setChosenIndex] = useState(Number(options.sheetInitialDetentIndex ?? 0));
+  const [detentIndex, setDetentIndex] = useState(Number(options.sheetInitialDetentIndex ?? 0));
   const lastIndex = detents.length - 1;
-  const detentIndex = Math.min(chosenIndex, lastIndex);
 
   function selectDetent(index: number) {
-    setChosenIndex(index);
+    setDetentIndex(index);
     onDetentChange(index);
   }
+
+  useImperativeHandle(options.unstable_nativeProps?.sheetRef, () => ({
+    selectDetent(index) {
+      const targetIndex = index === 'last' ? lastIndex : index;
+      if (targetIndex !== detentIndex) selectDetent(targetIndex);
+    },
+  }));
 
   return (
     <div

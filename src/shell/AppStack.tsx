@@ -1,7 +1,8 @@
 import { useSegments, type NativeStackNavigationOptions } from 'expo-router';
+import type { SheetCommands } from 'react-native-screens';
 
 import { useServices } from '@/platform/services';
-import { FULL_SHEET, HALF_DETENT, HALF_SHEET, MODAL } from '@/ui/presentation';
+import { FULL_SHEET, HALF_SHEET, MODAL } from '@/ui/presentation';
 import { RouteFrame } from '@/ui/RouteFrame';
 import { usePalette } from '@/ui/theme';
 
@@ -20,7 +21,10 @@ const OVERLAY_ROUTES: Record<string, NativeStackNavigationOptions> = {
 };
 
 /** A list stays open under the detail that it opened, and must not hide the map behind it. */
-const LOWERED_SHEET = { ...HALF_SHEET, sheetAllowedDetents: [HALF_DETENT] };
+const LOWERING_PROPS = {
+  // Android reads a sheet's detents only when it opens, so changing them would not move it.
+  sheetRef: (sheet: SheetCommands | null) => sheet?.selectDetent(0),
+};
 
 export function AppStack() {
   const { Stack } = useServices();
@@ -38,8 +42,13 @@ export function AppStack() {
       <Stack.Screen name="index" />
       {Object.entries(OVERLAY_ROUTES).map(([name, options]) => {
         const isLowered = isDetailFocused && name !== focusedRouteName && options !== MODAL;
+        const nativeProps = isLowered ? LOWERING_PROPS : undefined;
         return (
-          <Stack.Screen key={name} name={name} options={isLowered ? LOWERED_SHEET : options} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            options={{ ...options, unstable_nativeProps: nativeProps }}
+          />
         );
       })}
     </Stack>
