@@ -24,9 +24,12 @@ export const deviceLocationProvider: LocationProvider = {
   async watchFixes(accuracy, onFix) {
     const subscription = await Location.watchPositionAsync(
       {
-        accuracy: accuracy === 'highest' ? Location.Accuracy.Highest : Location.Accuracy.Balanced,
+        // Balanced never starts the GPS on Android, and at sea there is no other source.
+        accuracy: accuracy === 'highest' ? Location.Accuracy.Highest : Location.Accuracy.High,
         // A user who stands still must still receive fixes as their accuracy improves.
         distanceInterval: 0,
+        // Android would otherwise ask the user to turn on Google's network location.
+        mayShowUserSettingsDialog: false,
       },
       ({ coords, timestamp, mocked }) =>
         onFix({
