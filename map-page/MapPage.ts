@@ -52,15 +52,18 @@ export class MapPage {
   async answerRequest(request: PageRequestMessage): Promise<void> {
     const { requestId } = request;
     try {
-      const fields = await this.decoder.waitForFields();
-      const output =
-        request.name === 'snapshot'
-          ? await renderSnapshot(request.input, this.scene, fields)
-          : fields && sampleFields(fields, request.input);
-      postToApp({ type: 'reply', requestId, output });
+      postToApp({ type: 'reply', requestId, output: await this.createOutput(request) });
     } catch (error) {
       postToApp({ type: 'replyError', requestId, message: String(error) });
     }
+  }
+
+  private async createOutput({ name, input }: PageRequestMessage) {
+    if (name === 'snapshot') {
+      return renderSnapshot(input, this.scene, await this.decoder.decode(input.textures));
+    }
+    const fields = await this.decoder.waitForFields();
+    return fields && sampleFields(fields, input);
   }
 
   private openView(camera: Camera, failureType: 'webglUnavailable' | 'contextLost'): void {

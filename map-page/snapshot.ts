@@ -13,7 +13,7 @@ const LOAD_TIMEOUT_MS = 20_000;
 export async function renderSnapshot(
   request: SnapshotRequest,
   visibleScene: MapScene,
-  fields: ModelFields | null,
+  fields: ModelFields,
 ): Promise<string> {
   const { camera, width, height, pixelRatio, bottomInset, marker } = request;
   const scene: MapScene = {
@@ -22,6 +22,7 @@ export async function renderSnapshot(
     isPaused: true,
     insets: { top: 0, bottom: bottomInset },
     windMode: 'particles',
+    buoys: [],
     reports: [],
     selection: marker && { kind: 'spot', point: marker, modelPoint: null },
   };

@@ -29,6 +29,17 @@ export class TextureDecoder {
     return this.fields;
   }
 
+  /** Decodes a step without changing `fields`. Rejects when the textures are invalid. */
+  async decode(textures: ModelTextures): Promise<ModelFields> {
+    const result = this.queue.then(() =>
+      textures.id === this.fields?.id ? this.fields : this.decodeInWorker(textures),
+    );
+    this.queue = result.then(() => undefined);
+    const fields = await result;
+    if (!fields) throw new Error(`The textures of ${textures.id} are invalid.`);
+    return fields;
+  }
+
   private async applyTextures(textures: ModelTextures | null): Promise<void> {
     if (textures !== this.requested || textures?.id === this.fields?.id) return;
     const fields = textures && (await this.decodeInWorker(textures));

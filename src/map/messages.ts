@@ -64,6 +64,8 @@ export interface MapScene {
 
 export interface SnapshotRequest {
   camera: Camera;
+  /** The step to draw, which need not be the one on the visible map. */
+  textures: ModelTextures;
   /** CSS pixels; the image has `pixelRatio` times as many. */
   width: number;
   height: number;
@@ -82,7 +84,7 @@ export interface TextureSample {
 
 /** Requests that the page answers with a `reply` or a `replyError`. */
 export interface PageRequests {
-  /** Renders a JPEG data URL with wind and without report blobs. The visible map does not move. */
+  /** Renders a JPEG data URL with wind, without buoys or reports. The visible map does not move. */
   snapshot: { input: SnapshotRequest; output: string };
   /** Reads the nearest texel with data within 35 km from the current textures. */
   sampleTextures: { input: Coordinates; output: TextureSample | null };

@@ -11,6 +11,7 @@ import { createUniformTextures } from './textures';
 const textures = createUniformTextures(2);
 const request: SnapshotRequest = {
   camera: OPEN_PACIFIC,
+  textures,
   width: 390,
   height: 844,
   pixelRatio: 1,
@@ -41,6 +42,14 @@ test('shows waves with wind trails while the map is paused', async ({ map, page 
   const seaFraction = (await countPixels(page, getHeightColor(2), CENTER, 100)) / 100 ** 2;
   expect(seaFraction).toBeGreaterThan(0.3);
   expect(seaFraction).toBeLessThan(0.95);
+});
+
+test('draws the requested step instead of the visible one', async ({ map, page }) => {
+  await map.start(OPEN_PACIFIC, { textures });
+
+  await showSnapshot(map, { textures: createUniformTextures(5) });
+
+  expect(await countPixels(page, getHeightColor(5), CENTER, 100)).toBeGreaterThan(0.3 * 100 ** 2);
 });
 
 test('leaves out report blobs', async ({ map, page }) => {
