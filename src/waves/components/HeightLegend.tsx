@@ -1,31 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { convertToUnit, type UnitSystem } from '@/format/units';
 import { useFormatter } from '@/format/useFormatter';
 import { updateSettings, useSettings } from '@/settings/settingsStore';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 
-import { HEIGHT_STOPS, MAX_SCALE_METERS } from '../heightScale';
+import { MAX_SCALE_METERS } from '../heightScale';
+import { getLegendLabels } from '../legendAxis';
+import { HeightScaleBar } from './HeightScaleBar';
 
 const TICK_WIDTH = 40;
-
-/** The labelled values between the ends of the scale, in the display unit. */
-const INNER_TICKS: Record<UnitSystem, number[]> = {
-  metric: [0.5, 1, 2, 4, 6],
-  imperial: [1, 3, 6, 10, 15],
-};
-
-/** The axis is a square root, which gives everyday heights most of the width. */
-const getAxisFraction = (value: number, maximum: number) => Math.sqrt(value / maximum);
 
 export function HeightLegend() {
   const { t } = useTranslation();
   const { units } = useSettings();
   const { displayUnits, formatHeight } = useFormatter();
-  const maximum = convertToUnit(MAX_SCALE_METERS, displayUnits.height);
+  const { innerTicks, maximumLabel } = getLegendLabels(displayUnits.height);
 
   return (
     <View style={styles.legend}>
@@ -34,35 +25,24 @@ export function HeightLegend() {
         aria-label={t('map.legend.label', { maximum: formatHeight(MAX_SCALE_METERS).spoken })}
         style={styles.scale}
       >
-        <Svg width="100%" height={8}>
-          <Defs>
-            <LinearGradient id="heightScale">
-              {HEIGHT_STOPS.map(({ meters, color }) => (
-                <Stop
-                  key={meters}
-                  offset={getAxisFraction(meters, MAX_SCALE_METERS)}
-                  stopColor={color}
-                />
-              ))}
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height={8} rx={4} fill="url(#heightScale)" />
-        </Svg>
+        <HeightScaleBar height={8} />
         <View style={styles.ticks}>
           <Text variant="caption" maxScale={1}>
             0
           </Text>
-          {INNER_TICKS[units].map((tick) => (
+          {innerTicks.map(({ value, fraction }) => (
             <Text
-              key={tick}
+              key={value}
               variant="caption"
               maxScale={1}
-              style={[styles.innerTick, { left: `${100 * getAxisFraction(tick, maximum)}%` }]}
+              style={[styles.innerTick, { left: `${100 * fraction}%` }]}
             >
-              {tick}
+              {value}
             </Text>
           ))}
-          <Text variant="caption" maxScale={1}>{`${Math.round(maximum)}+`}</Text>
+          <Text variant="caption" maxScale={1}>
+            {maximumLabel}
+          </Text>
         </View>
       </View>
       <SegmentedControl
