@@ -2,7 +2,7 @@ import { useSegments, type NativeStackNavigationOptions } from 'expo-router';
 import type { SheetCommands } from 'react-native-screens';
 
 import { useServices } from '@/platform/services';
-import { FULL_SHEET, HALF_SHEET, MODAL } from '@/ui/presentation';
+import { FULL_SHEET, HALF_SHEET, MODAL, TASK_SHEET } from '@/ui/presentation';
 import { RouteFrame } from '@/ui/RouteFrame';
 import { usePalette } from '@/ui/theme';
 
@@ -14,7 +14,7 @@ const OVERLAY_ROUTES: Record<string, NativeStackNavigationOptions> = {
   'near-you': FULL_SHEET,
   logbook: FULL_SHEET,
   search: MODAL,
-  'share/[subject]': MODAL,
+  'share/[subject]': TASK_SHEET,
   settings: MODAL,
   'about/[page]': MODAL,
   '+not-found': HALF_SHEET,

@@ -2,7 +2,7 @@ import type { NativeStackNavigationOptions } from 'expo-router';
 import { proxy } from 'valtio';
 
 export const HALF_DETENT = 0.52;
-const FULL_DETENT = 0.93;
+export const FULL_DETENT = 0.93;
 
 /** A sheet that leaves the map visible and usable. It opens at half height and expands. */
 export const HALF_SHEET: NativeStackNavigationOptions = {
@@ -18,6 +18,13 @@ export const HALF_SHEET: NativeStackNavigationOptions = {
 export const FULL_SHEET: NativeStackNavigationOptions = {
   ...HALF_SHEET,
   sheetInitialDetentIndex: 1,
+};
+
+/** A sheet of one height that dims what is under it. On Android a modal would detach the map page. */
+export const TASK_SHEET: NativeStackNavigationOptions = {
+  ...HALF_SHEET,
+  sheetAllowedDetents: [FULL_DETENT],
+  sheetLargestUndimmedDetentIndex: 'none',
 };
 
 /** Covers the map. Forms use it, because keyboards are unreliable in Android's sheets. */
