@@ -40,11 +40,12 @@ function assertHttpsUrl(apiUrl = ''): void {
 }
 
 function readVariant() {
-  const variantName = process.env.APP_VARIANT ?? 'development';
+  const environment: Record<string, string | undefined> = process.env;
+  const variantName = environment.APP_VARIANT ?? 'development';
   if (variantName !== 'development' && variantName !== 'production') {
     throw new Error(`APP_VARIANT must be "development" or "production"; got "${variantName}"`);
   }
-  if (variantName === 'production') assertHttpsUrl(process.env.EXPO_PUBLIC_API_URL);
+  if (variantName === 'production') assertHttpsUrl(environment.EXPO_PUBLIC_API_URL);
   return VARIANTS[variantName];
 }
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 function findChromium(): string | undefined {
-  const directories = process.env.PATH?.split(delimiter) ?? [];
+  const directories: string[] = process.env.PATH?.split(delimiter) ?? [];
   return directories.map((directory) => join(directory, 'chromium')).find(existsSync);
 }
 
