@@ -19,6 +19,14 @@ export const previewSharing: Sharing = {
       width: widthPixels,
       height: heightPixels,
     } as const;
-    downloadFile('offing.png', await captureRef(view, options));
+    // A phone captures a view without its ancestors' transforms; html2canvas would apply them.
+    const copy = document.body.appendChild(
+      (view as unknown as HTMLElement).cloneNode(true) as HTMLElement,
+    );
+    try {
+      downloadFile('offing.png', await captureRef(copy as unknown as typeof view, options));
+    } finally {
+      copy.remove();
+    }
   },
 };

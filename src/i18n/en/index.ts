@@ -11,6 +11,7 @@ import { reports } from './reports';
 import { saved } from './saved';
 import { search } from './search';
 import { settings } from './settings';
+import { share } from './share';
 import { spot } from './spot';
 import { waves } from './waves';
 
@@ -28,6 +29,7 @@ export const en = {
   saved,
   search,
   settings,
+  share,
   spot,
   waves,
 } as const;

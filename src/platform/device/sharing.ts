@@ -17,6 +17,7 @@ export const deviceSharing: Sharing = {
     const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
     const uri = await captureRef(view, {
       format: 'png',
+      fileName: 'offing-',
       width: widthPixels / pixelsPerUnit,
       height: heightPixels / pixelsPerUnit,
     });

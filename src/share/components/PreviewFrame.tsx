@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FULL_DETENT } from '@/ui/presentation';
+import { SCREEN_MARGIN } from '@/ui/theme';
+
+import { CARD_SIZE, toPoints } from '../cardLayout';
+
+const CARD_WIDTH = toPoints(CARD_SIZE.widthPixels);
+const CARD_HEIGHT = toPoints(CARD_SIZE.heightPixels);
+/** The sheet's header, note, button and margins at the default text size. */
+const CONTROLS_HEIGHT = 184;
+const NOTICE_HEIGHT = 64;
+
+interface PreviewFrameProps {
+  label: string;
+  hasNotice?: boolean;
+  children: ReactNode;
+}
+
+/** Scales a view of the card's size to fit the sheet, with the Share button still on screen. */
+export function PreviewFrame({ label, hasNotice = false, children }: PreviewFrameProps) {
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [availableWidth, setAvailableWidth] = useState(window.width - 2 * SCREEN_MARGIN);
+  const sheetHeight = FULL_DETENT * (window.height - insets.top) - insets.bottom;
+  const availableHeight = sheetHeight - CONTROLS_HEIGHT - (hasNotice ? NOTICE_HEIGHT : 0);
+  const scale = Math.min(availableWidth / CARD_WIDTH, availableHeight / CARD_HEIGHT);
+
+  return (
+    <View onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        style={[styles.frame, { width: scale * CARD_WIDTH, height: scale * CARD_HEIGHT }]}
+      >
+        <View style={[styles.content, { transform: [{ scale }] }]}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', borderRadius: 20, overflow: 'hidden' },
+  content: {
+    position: 'absolute',
+    width: CARD_WIDTH,
+    height: CARD_HEIGHT,
+    transformOrigin: 'left top',
+  },
+});
