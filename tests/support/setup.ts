@@ -12,4 +12,9 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ uses24hourClock: true }],
 }));
 
+// The preset keeps the real function, which needs the native renderer.
+Object.assign(jest.requireMock('react-native/Libraries/ReactNative/RendererProxy'), {
+  dispatchCommand: jest.fn(),
+});
+
 beforeEach(() => AsyncStorage.clear());
