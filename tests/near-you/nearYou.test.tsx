@@ -98,15 +98,16 @@ test('far inland, it says how far the water is', async () => {
   ).toBeOnTheScreen();
 });
 
-test('offline, it lists the waters and the cached buoys', async () => {
+test('offline, heights come from the cached layer and the cached buoys', async () => {
   const phone = createPhone();
   await launchApp(phone);
   phone.setOnline(false);
+  phone.mapPage.replies.sampleTextures = { point: { lat: 36.9, lon: -122 }, hs: 1.6, wind: null };
 
   await launchApp(phone, '/near-you');
 
-  expect(await findRow(/^Santa Cruz, not available/)).toBeOnTheScreen();
-  expect(await screen.findByText('Offline – wave heights need a connection')).toBeOnTheScreen();
+  expect(await findRow(/^Santa Cruz, 1.6 meters/)).toBeOnTheScreen();
+  expect(await screen.findByText('Offline – wave heights are for 14:00')).toBeOnTheScreen();
   expect(await findRow(/^Station 1, 2.3 meters/)).toBeOnTheScreen();
 });
 

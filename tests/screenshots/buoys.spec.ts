@@ -71,5 +71,5 @@ defineScreenshot('near-you-offline', async (app) => {
   await app.waitForWaves();
   await app.setControls({ isOnline: false });
   await app.getButton('Near You').click();
-  await expect(app.sheet.getByText(/wave heights need a connection/)).toBeVisible();
+  await expect(app.sheet.getByText(/wave heights are for/)).toBeVisible();
 });

@@ -7,8 +7,14 @@ export const nearYou = {
   buoys: 'Buoys',
   noModelData: 'No model data',
   farFromCoast: 'You’re far from the coast. The closest water is {{distance}} away.',
-  heightsUnavailable: 'Couldn’t load wave heights',
-  heightsOffline: 'Offline – wave heights need a connection',
+  cachedHeights: {
+    offline: 'Offline – wave heights are for {{time}}',
+    server: 'Can’t refresh – wave heights are for {{time}}',
+  },
+  noHeights: {
+    offline: 'Offline – wave heights need a connection',
+    server: 'Couldn’t load wave heights',
+  },
   watersError: 'Couldn’t list nearby waters',
   noBuoys: 'No buoys are reporting right now',
 } as const;

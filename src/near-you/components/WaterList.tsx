@@ -1,7 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api/connectivity';
 import { useFormatter } from '@/format/useFormatter';
 import type { Ranked } from '@/geo/coordinates';
 import type { Water } from '@/places/nearestWaters';
@@ -11,6 +10,7 @@ import { Notice } from '@/ui/Notice';
 import { Section } from '@/ui/Section';
 import { getCellQuery } from '@/waves/pointQueries';
 
+import { CachedHeightsNotice } from './CachedHeightsNotice';
 import { WaterRow } from './WaterRow';
 
 const FAR_DISTANCE_METERS = 100_000;
@@ -19,7 +19,6 @@ export function WaterList({ waters }: { waters: Ranked<Water>[] }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const services = useServices();
-  const isOnline = useIsOnline();
   const cellQueries = useQueries({
     queries: waters.map(({ item }) => getCellQuery(services, item)),
   });
@@ -34,12 +33,7 @@ export function WaterList({ waters }: { waters: Ranked<Water>[] }) {
           text={t('nearYou.farFromCoast', { distance: formatDistance(nearestMeters).text })}
         />
       )}
-      {cellQueries.some(({ isError }) => isError) && (
-        <Notice
-          icon="offline"
-          text={t(isOnline ? 'nearYou.heightsUnavailable' : 'nearYou.heightsOffline')}
-        />
-      )}
+      {cellQueries.some(({ isError }) => isError) && <CachedHeightsNotice />}
       <Section title={t('nearYou.waters')}>
         <ListGroup>
           {waters.map(({ item, distanceMeters }) => (

@@ -6,6 +6,7 @@ import { useFormatter } from '@/format/useFormatter';
 import { getSpotHref } from '@/map/sheetLinks';
 import type { Water } from '@/places/nearestWaters';
 import { useServices } from '@/platform/services';
+import { useMapSample } from '@/spot/hooks/useMapSample';
 import { IconBadge } from '@/ui/IconBadge';
 import { ListRow } from '@/ui/ListRow';
 import { Skeleton } from '@/ui/Skeleton';
@@ -19,12 +20,13 @@ export function WaterRow({ water, distanceMeters }: { water: Water; distanceMete
   const { t } = useTranslation();
   const { formatCompassPoint, formatDistance, formatHeight, formatPeriod } = useFormatter();
   const { data, isPending, isError } = useQuery(getCellQuery(useServices(), water));
-  // After a failed refresh, the cached cell is for an earlier hour.
+  const { sample } = useMapSample(water);
+  // Without the server, the height comes from the map's cached layer, whose hour WaterList names.
   const cell = isError ? undefined : data;
-  const openWaterLabel = useOpenWaterLabel(water, cell);
+  const heightMeters = (isError ? sample?.hs : cell?.hs) ?? null;
+  const openWaterLabel = useOpenWaterLabel(water, isError ? sample?.point : cell);
   const { name } = water.place;
   const distance = formatDistance(distanceMeters);
-  const heightMeters = cell?.hs ?? null;
 
   function describeWaves(form: keyof Phrase): string | null {
     if (cell === null) return t('nearYou.noModelData');
