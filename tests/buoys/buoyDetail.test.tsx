@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { createBuoy, createObservation, NOW } from '../support/fixtures';
@@ -65,7 +65,7 @@ test('cached data turns stale on the badge and the marker', async () => {
   await launchApp(phone, '/buoy/46026');
   await screen.findByRole('slider');
   expect(screen.queryByText('Stale')).toBeNull();
-  phone.setOnline(false);
+  await act(async () => phone.setOnline(false));
   jest.setSystemTime(NOW.getTime() + 3 * millisecondsInHour);
 
   await launchApp(phone, '/buoy/46026');

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { LOCATION_PRESETS, type SimulatedLocation } from '../../dev/preview/controls';
 import { createPhoneWithBuoys, toTimestamp } from '../buoys/buoyFixtures';
@@ -101,7 +101,7 @@ test('far inland, it says how far the water is', async () => {
 test('offline, heights come from the cached layer and the cached buoys', async () => {
   const phone = createPhone();
   await launchApp(phone);
-  phone.setOnline(false);
+  await act(async () => phone.setOnline(false));
   phone.mapPage.replies.sampleTextures = { point: { lat: 36.9, lon: -122 }, hs: 1.6, wind: null };
 
   await launchApp(phone, '/near-you');

@@ -35,7 +35,7 @@ function SeriesLine({ name, series, layout }: ChartDrawingProps & { name: keyof 
         strokeLinejoin="round"
       />
       {isolatedSamples.map(({ time, value }) => (
-        <Circle key={time} cx={layout.getX(time)} cy={layout.getY(value)} r={width} fill={stroke} />
+        <Circle key={time} cx={layout.getX(time)} cy={layout.getY(value)} r={2} fill={stroke} />
       ))}
     </G>
   );

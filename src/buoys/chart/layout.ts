@@ -6,9 +6,9 @@ import { convertToUnit, type Unit } from '@/format/units';
 
 import type { ChartMeasure, ChartSeries } from './series';
 
-export const PLOT_TOP = 8;
-export const PLOT_BOTTOM = 148;
-export const CHART_HEIGHT = 172;
+export const PLOT_TOP = 16;
+export const PLOT_BOTTOM = 150;
+export const CHART_HEIGHT = 174;
 export const VALUE_AXIS_WIDTH = 30;
 
 const VALUE_TICK_COUNT = 4;

@@ -10,6 +10,7 @@ import { LoadError } from '@/ui/LoadError';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { StateMessage } from '@/ui/StateMessage';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import { useBuoyDetail } from '../hooks/useBuoyDetail';
 import { useGrantedFix } from '../hooks/useGrantedFix';
@@ -26,6 +27,7 @@ export function BuoyDetail({ id }: { id: string }) {
   const { formatDistance } = useFormatter();
   const { buoy, history, listQuery, historyQuery } = useBuoyDetail(id);
   const cachedDataMessage = useCachedDataMessage(history ? historyQuery : listQuery);
+  const separator = useIsCompactWidth() ? '\n' : ' · ';
   const fix = useGrantedFix();
   useMapSelection(buoy ? { kind: 'buoy', id } : null, buoy ?? null);
   useRecordRecent(buoy ? { kind: 'buoy', id, name: buoy.name } : null);
@@ -60,7 +62,9 @@ export function BuoyDetail({ id }: { id: string }) {
   return (
     <Sheet
       title={buoy.name}
-      subtitle={distance ? `${station} · ${t('buoys.distanceAway', { distance })}` : station}
+      subtitle={
+        distance ? `${station}${separator}${t('buoys.distanceAway', { distance })}` : station
+      }
       actions={<BuoyActions buoy={buoy} />}
     >
       {cachedDataMessage && <Notice icon="offline" text={cachedDataMessage} />}

@@ -5,7 +5,7 @@ import { Skeleton } from '@/ui/Skeleton';
 import { CARD_GAP, CARD_RADIUS } from '@/ui/theme';
 
 const TILE_ROW_HEIGHTS = [86, 68];
-const CHART_CARD_HEIGHT = 287;
+const CHART_CARD_HEIGHT = 289;
 
 export function BuoyDetailSkeleton() {
   const { t } = useTranslation();

@@ -30,7 +30,6 @@ export function WaterRow({ water, distanceMeters }: { water: Water; distanceMete
 
   function describeWaves(form: keyof Phrase): string | null {
     if (cell === null) return t('nearYou.noModelData');
-    if (openWaterLabel) return openWaterLabel[form];
     if (!cell || cell.tp === null || cell.dir === null) return null;
     return t('waves.periodFromDirection', {
       period: formatPeriod(cell.tp)[form],
@@ -38,13 +37,14 @@ export function WaterRow({ water, distanceMeters }: { water: Water; distanceMete
     });
   }
 
+  const summary = [distance.text, describeWaves('text')].filter(Boolean).join(' · ');
   const spokenHeight = isPending ? t('common.loading') : formatHeight(heightMeters).spoken;
   return (
     <ListRow
       leading={<IconBadge icon="waves" />}
       title={name}
-      subtitle={[distance.text, describeWaves('text')].filter(Boolean).join(' · ')}
-      label={[name, spokenHeight, describeWaves('spoken'), distance.spoken]
+      subtitle={openWaterLabel ? `${summary}\n${openWaterLabel.text}` : summary}
+      label={[name, spokenHeight, openWaterLabel?.spoken, describeWaves('spoken'), distance.spoken]
         .filter(Boolean)
         .join(', ')}
       trailing={
