@@ -69,8 +69,8 @@ export const about = {
     location: {
       title: 'Your location',
       paragraphs: [
-        'Offing asks for it only when you center the map on yourself, open Near You or make a report. Near You is worked out on your phone.',
-        'It leaves your phone only when you post a report. The server checks that you’re at the water’s edge, then discards it.',
+        'Offing asks for it only when you center the map on yourself, open Near You or make a report. Once you’ve allowed it, a buoy’s page also uses it to show the distance. Distances are worked out on your phone.',
+        'Your exact location leaves your phone only when you post a report. The server checks that you’re at the water’s edge, then discards it.',
       ],
     },
     reports: {
@@ -78,20 +78,21 @@ export const about = {
       paragraphs: [
         'For 24 hours, anyone can see what you chose and wrote, the weather, the time to within 5 minutes, and an area blurred to about 1 km (0.6 mi). Then the server deletes the report. You can delete it sooner from your Logbook.',
         'To limit spam, your phone sends a random key with each report. The server keeps only a scrambled tag made from it, apart from the report, for about a day.',
+        'A report that’s only in your Logbook is never posted. Offing just asks the server for the waves at its blurred area and time.',
       ],
     },
     server: {
       title: 'What the server sees',
       paragraphs: [
         'The buoys and spots you open or save, with spots rounded to about 1 km. The same goes for the waters listed in Near You. To load reports, it also sees the area on your map, in whole degrees.',
-        'Like any server, it sees your IP address, and holds it in memory for about an hour to limit reports. Its logs have no addresses or coordinates. What you type in Search stays on your phone.',
+        'Like any server, it sees your IP address, and when you post, holds it in memory for about an hour to limit spam. Its logs have no addresses or coordinates. What you type in Search stays on your phone.',
       ],
     },
     phone: {
       title: 'What stays on your phone',
       paragraphs: [
-        'Your settings, saved and recent spots, Logbook, data for offline use, and the last map view, rounded to about 25 km (16 mi). Your Logbook holds the same blurred areas that everyone else saw.',
-        'Your phone’s own backups may include these.',
+        'Your settings, saved and recent spots, Logbook, data for offline use, and the last map view, rounded to about 25 km (16 mi). Even your Logbook holds only blurred areas.',
+        'Your phone’s own backups can include these, apart from the cached forecasts.',
       ],
     },
     sharing: {
@@ -126,7 +127,7 @@ export const about = {
       geoNames: { name: 'GeoNames', credit: 'Town names and positions, filtered. CC BY 4.0.' },
       gshhg: {
         name: 'GSHHG',
-        credit: 'Harbors and lagoons, by Paul Wessel and Walter H. F. Smith. LGPL 3 or later.',
+        credit: 'Harbors, lagoons and the Great Lakes, by Paul Wessel and Walter H. F. Smith. LGPL 3 or later.',
       },
       naturalEarth: {
         name: 'Natural Earth',
