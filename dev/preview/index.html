@@ -16,6 +16,11 @@
       #root {
         display: flex;
       }
+      /* A phone draws no focus ring around a text field. */
+      input,
+      textarea {
+        outline: none;
+      }
       #root:empty::after {
         content: 'Bundling the app. The first time takes about a minute.';
         margin: auto;

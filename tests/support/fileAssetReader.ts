@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { AssetName, AssetReader } from '@/platform/assets';
@@ -13,10 +13,11 @@ const ASSET_PATHS: Record<AssetName, string> = {
   tideStations: 'geodata/tide-stations.tsv',
 };
 
-const contents = new Map<AssetName, Promise<Uint8Array>>();
+const contents = new Map<AssetName, Uint8Array>();
 
-function readBytes(name: AssetName): Promise<Uint8Array> {
-  const content = contents.get(name) ?? readFile(path.join(ASSET_DIRECTORY, ASSET_PATHS[name]));
+/** Reads synchronously, because advancing fake timers does not wait for real I/O. */
+async function readBytes(name: AssetName): Promise<Uint8Array> {
+  const content = contents.get(name) ?? readFileSync(path.join(ASSET_DIRECTORY, ASSET_PATHS[name]));
   contents.set(name, content);
   return content;
 }
