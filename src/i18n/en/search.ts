@@ -13,7 +13,7 @@ export const search = {
     heading: 'Try searching for',
     town: { query: 'Nazaré', description: 'Any coastal town' },
     buoy: { query: '46026', description: 'A buoy’s name or station ID' },
-    coordinates: { query: '21.67 N, 158.06 W', description: 'Coordinates, in any usual format' },
+    coordinates: { query: '21.67 N, 158.06 W', description: 'Latitude and longitude' },
   },
   noResults: {
     title: 'No results for “{{query}}”',

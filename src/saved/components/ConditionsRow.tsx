@@ -7,6 +7,8 @@ import type { Phrase } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
 import { IconBadge } from '@/ui/IconBadge';
 import { ListRow } from '@/ui/ListRow';
+import { useIsLargeText } from '@/ui/theme';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import type { ForecastSummary } from '../forecastSummary';
 import type { Subject } from '../subject';
@@ -37,6 +39,8 @@ export function ConditionsRow({
 }: ConditionsRowProps) {
   const { t } = useTranslation();
   const { formatHeight } = useFormatter();
+  const isCompact = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
   const peakHeights = isSaved ? summary?.peakHeights : undefined;
   const spokenParts = [subject.name, ...lines.map((line) => line.spoken)];
   if (peakHeights) {
@@ -57,7 +61,7 @@ export function ConditionsRow({
       subtitle={lines.map((line) => line.text).join('\n')}
       label={spokenParts.join(', ')}
       trailing={
-        <View style={styles.trailing}>
+        <View style={isCompact && !isLargeText ? styles.column : styles.row}>
           {peakHeights && <Sparkline heights={peakHeights} />}
           {badge}
         </View>
@@ -68,5 +72,6 @@ export function ConditionsRow({
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  column: { alignItems: 'center', gap: 4 },
 });

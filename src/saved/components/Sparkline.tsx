@@ -2,7 +2,6 @@ import { max } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/ui/theme';
-import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 import { getHeightColor } from '@/waves/heightScale';
 
 const HEIGHT = 26;
@@ -13,11 +12,10 @@ const MIN_SCALE_METERS = 3;
 /** One bar for each wave height in metres; null draws a gray stub. */
 export function Sparkline({ heights }: { heights: readonly (number | null)[] }) {
   const { controlFill } = usePalette();
-  const isCompact = useIsCompactWidth();
   const scaleMeters = Math.max(MIN_SCALE_METERS, max(heights, Number) ?? 0);
 
   return (
-    <View style={[styles.bars, isCompact && styles.compactBars]}>
+    <View style={styles.bars}>
       {heights.map((meters, index) => (
         <View
           key={index}
@@ -35,7 +33,6 @@ export function Sparkline({ heights }: { heights: readonly (number | null)[] }) 
 }
 
 const styles = StyleSheet.create({
-  bars: { width: 58, height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-  compactBars: { width: 39, gap: 1 },
+  bars: { width: 50, height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 1.5 },
   bar: { flex: 1, borderRadius: 1.5 },
 });
