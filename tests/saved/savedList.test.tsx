@@ -1,0 +1,192 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createProblemResponse } from '../support/fakeApi';
+import { createFakePhone, type FakePhone } from '../support/fakePhone';
+import { createBuoy, createObservation, getValidTime } from '../support/fixtures';
+import { advanceTime, launchApp, setAppState } from '../support/launchApp';
+import { BUOY, CANYON, storeSubjects, THE_LANE } from './subjects';
+
+const HISTORY_REQUEST = 'GET /buoys/46026/obs';
+
+function createPhone(): FakePhone {
+  const phone = createFakePhone();
+  phone.api.setHandler('GET /buoys', () => ({ buoys: [createBuoy()] }));
+  phone.api.setHandler('GET /buoys/:id/obs', () => ({
+    observations: [createObservation()],
+    modelEstimates: [],
+  }));
+  return phone;
+}
+
+async function launchAndDrawWaves(phone: FakePhone) {
+  await launchApp(phone);
+  await phone.mapPage.emit({ type: 'texturesDrawn', id: 'first' });
+  await advanceTime(100);
+}
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(100);
+}
+
+describe('rows', () => {
+  test('a saved spot has its current conditions and its forecast peak', async () => {
+    await storeSubjects([CANYON]);
+    await launchApp(createPhone(), '/search');
+
+    const name =
+      'Canyon, 1.8 meters, period 10 seconds, wind 4 knots from the west-northwest, forecast up to 1.8 meters';
+    expect(await screen.findByRole('button', { name })).toHaveTextContent(/10 s · 4 kn WNW.*1.8 m/);
+  });
+
+  test('a coastal spot with a distant cell has the open-water label', async () => {
+    await storeSubjects([THE_LANE]);
+    await launchApp(createPhone(), '/search');
+
+    expect(await screen.findByText(/Open water, 22 km S/)).toBeOnTheScreen();
+  });
+
+  test('a saved buoy has its own reading under the name that the user gave it', async () => {
+    await storeSubjects([{ ...BUOY, name: 'The Bar' }]);
+    await launchApp(createPhone(), '/search');
+
+    const name = /^The Bar, 2.3 meters, Buoy 46026, 14 min ago/;
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('a saved buoy that has left the list has no reading', async () => {
+    await storeSubjects([BUOY]);
+    await launchApp(createFakePhone(), '/search');
+
+    expect(await screen.findByText('Buoy 46026 · No reading')).toBeOnTheScreen();
+  });
+
+  test('a spot without coverage says so', async () => {
+    const phone = createPhone();
+    phone.api.setHandler('GET /forecast', () => createProblemResponse(404, 'no_coverage'));
+    await storeSubjects([CANYON]);
+    await launchApp(phone, '/search');
+
+    expect(await screen.findByText('No wave data here')).toBeOnTheScreen();
+  });
+
+  test('a recent spot that is also saved is listed once', async () => {
+    await storeSubjects([CANYON], [CANYON]);
+    await launchApp(createPhone(), '/search');
+
+    expect(screen.getAllByText('Canyon')).toHaveLength(1);
+  });
+});
+
+describe('editing', () => {
+  test('the star on Spot Detail adds the spot to Saved', async () => {
+    const phone = createPhone();
+    await launchApp(phone, '/spot?lat=36.8&lon=-122.02&name=Canyon');
+    await pressButton('Save');
+
+    await launchApp(phone, '/search');
+
+    expect(
+      await screen.findByRole('button', { name: /^Canyon.*forecast up to/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a new name survives a relaunch without Done', async () => {
+    const phone = createPhone();
+    await storeSubjects([CANYON]);
+    await launchApp(phone, '/search');
+    await pressButton('Rename or remove saved spots');
+    await fireEvent.changeText(screen.getByLabelText('Name for Canyon'), ' Salmon hole ');
+
+    await launchApp(phone, '/search');
+
+    expect(screen.getByText('Salmon hole')).toBeOnTheScreen();
+  });
+
+  test('erasing a name keeps the old one', async () => {
+    await storeSubjects([CANYON]);
+    await launchApp(createPhone(), '/search');
+    await pressButton('Rename or remove saved spots');
+
+    await fireEvent.changeText(screen.getByLabelText('Name for Canyon'), 'C');
+    await fireEvent.changeText(screen.getByLabelText('Name for Canyon'), '');
+    await pressButton('Done editing');
+
+    expect(screen.getByText('Canyon')).toBeOnTheScreen();
+  });
+
+  test('Remove deletes only its own row', async () => {
+    await storeSubjects([CANYON, BUOY]);
+    await launchApp(createPhone(), '/search');
+    await pressButton('Rename or remove saved spots');
+
+    await pressButton('Remove Canyon');
+
+    expect(screen.getAllByLabelText(/^Name for/).map((input) => input.props.value)).toEqual([
+      'San Francisco',
+    ]);
+  });
+
+  test('Clear empties Recent and keeps Saved', async () => {
+    await storeSubjects([CANYON], [THE_LANE]);
+    await launchApp(createPhone(), '/search');
+
+    await pressButton('Clear recent');
+
+    expect(screen.queryByText('The Lane')).toBeNull();
+    expect(screen.getByText('Canyon')).toBeOnTheScreen();
+  });
+});
+
+describe('background refresh', () => {
+  test('nothing is requested before the first wave frame', async () => {
+    const phone = createPhone();
+    await storeSubjects([CANYON, BUOY]);
+    await launchApp(phone);
+
+    expect(phone.api.countRequests('GET /forecast')).toBe(0);
+    expect(phone.api.countRequests(HISTORY_REQUEST)).toBe(0);
+  });
+
+  test('a return to the foreground refreshes stale forecasts and histories', async () => {
+    const phone = createPhone();
+    await storeSubjects([CANYON, BUOY]);
+    await launchAndDrawWaves(phone);
+    await setAppState('background');
+    jest.setSystemTime(new Date(getValidTime(1)));
+    phone.api.requests = [];
+
+    await setAppState('active');
+    await advanceTime(100);
+
+    expect(phone.api.countRequests('GET /forecast?lat=36.8&')).toBe(1);
+    expect(phone.api.countRequests(HISTORY_REQUEST)).toBe(1);
+  });
+
+  test('a spot that was never opened has its forecast offline, with its age', async () => {
+    const phone = createPhone();
+    await storeSubjects([CANYON]);
+    await launchAndDrawWaves(phone);
+    await act(async () => phone.setOnline(false));
+    jest.setSystemTime(new Date(getValidTime(6)));
+
+    await launchApp(phone, '/search');
+
+    expect(await screen.findByRole('button', { name: /^Canyon, 1.8 meters/ })).toBeOnTheScreen();
+    expect(screen.getByText('Offline – showing data from 14:04')).toBeOnTheScreen();
+  });
+
+  test('a forecast that has run out is not shown as current', async () => {
+    const phone = createPhone();
+    await storeSubjects([CANYON]);
+    await launchAndDrawWaves(phone);
+    await act(async () => phone.setOnline(false));
+    jest.setSystemTime(new Date(getValidTime(50)));
+
+    await launchApp(phone, '/search');
+    await advanceTime(3000);
+
+    expect(screen.getByRole('button', { name: 'Canyon, Forecast out of date' })).toBeOnTheScreen();
+    expect(screen.queryByText('1.8 m')).toBeNull();
+  });
+});
