@@ -15,9 +15,10 @@ export async function renderSnapshot(
   visibleScene: MapScene,
   fields: ModelFields,
 ): Promise<string> {
-  const { camera, width, height, pixelRatio, bottomInset, marker } = request;
+  const { camera, colorScheme, width, height, pixelRatio, bottomInset, marker } = request;
   const scene: MapScene = {
     ...visibleScene,
+    colorScheme,
     isMotionReduced: true,
     isPaused: true,
     insets: { top: 0, bottom: bottomInset },

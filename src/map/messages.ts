@@ -66,6 +66,7 @@ export interface SnapshotRequest {
   camera: Camera;
   /** The step to draw, which need not be the one on the visible map. */
   textures: ModelTextures;
+  colorScheme: ColorScheme;
   /** CSS pixels; the image has `pixelRatio` times as many. */
   width: number;
   height: number;

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FULL_DETENT } from '@/ui/presentation';
-import { SCREEN_MARGIN } from '@/ui/theme';
+import { createThemedStyles, SCREEN_MARGIN } from '@/ui/theme';
 
 import { CARD_SIZE, toPoints } from '../cardLayout';
 
@@ -21,6 +21,7 @@ interface PreviewFrameProps {
 
 /** Scales a view of the card's size to fit the sheet, with the Share button still on screen. */
 export function PreviewFrame({ label, hasNotice = false, children }: PreviewFrameProps) {
+  const styles = useStyles();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [availableWidth, setAvailableWidth] = useState(window.width - 2 * SCREEN_MARGIN);
@@ -42,12 +43,19 @@ export function PreviewFrame({ label, hasNotice = false, children }: PreviewFram
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', borderRadius: 20, overflow: 'hidden' },
-  content: {
-    position: 'absolute',
-    width: CARD_WIDTH,
-    height: CARD_HEIGHT,
-    transformOrigin: 'left top',
-  },
-});
+const useStyles = createThemedStyles((palette) =>
+  StyleSheet.create({
+    frame: {
+      alignSelf: 'center',
+      borderRadius: 20,
+      overflow: 'hidden',
+      boxShadow: `0 0 0 1px ${palette.floatingBorder}`,
+    },
+    content: {
+      position: 'absolute',
+      width: CARD_WIDTH,
+      height: CARD_HEIGHT,
+      transformOrigin: 'left top',
+    },
+  }),
+);

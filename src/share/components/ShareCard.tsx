@@ -19,7 +19,7 @@ const FADE_OPACITIES = [0, 0.06, 0.22, 0.5, 0.78, 0.94, 1];
 
 function PanelFade() {
   return (
-    <Svg width="100%" height={FADE_HEIGHT}>
+    <Svg width="100%" height={FADE_HEIGHT} style={styles.fade}>
       <Defs>
         <LinearGradient id="cardFade" x2="0" y2="1">
           {FADE_OPACITIES.map((opacity, index) => (
@@ -94,9 +94,9 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     backgroundColor: CARD_COLORS.loadingMap,
   },
+  // Runs under the panel, so that rounding to pixels leaves no line between them.
+  fade: { position: 'relative', marginBottom: -toPoints(2) },
   panel: {
-    // Overlaps the fade, so that rounding to pixels leaves no line between them.
-    marginTop: -toPoints(2),
     paddingHorizontal: toPoints(60),
     paddingBottom: toPoints(48),
     gap: toPoints(26),

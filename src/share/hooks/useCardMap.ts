@@ -10,11 +10,12 @@ import { CARD_SIZE } from '../cardLayout';
 
 /** Gives the map's labels the size, relative to the width, that they have on a phone. */
 const SNAPSHOT_PIXEL_RATIO = 3;
-const SNAPSHOT_SIZE = {
+const SNAPSHOT_OPTIONS = {
+  colorScheme: 'dark',
   width: CARD_SIZE.widthPixels / SNAPSHOT_PIXEL_RATIO,
   height: CARD_SIZE.heightPixels / SNAPSHOT_PIXEL_RATIO,
   pixelRatio: SNAPSHOT_PIXEL_RATIO,
-};
+} as const;
 
 export interface CardMap {
   /** A data URL; undefined while the map is being drawn and after a failure. */
@@ -35,10 +36,10 @@ export function useCardMap(framing: CardFraming, validTime: string | null) {
   const snapshotQuery = useQuery({
     queryKey: ['cardMap', textures?.id, framing],
     queryFn: textures
-      ? () => requestFromPage('snapshot', { ...framing, ...SNAPSHOT_SIZE, textures })
+      ? () => requestFromPage('snapshot', { ...framing, ...SNAPSHOT_OPTIONS, textures })
       : skipToken,
     staleTime: Infinity,
-    // An image is large, and the next card can be in the other colour scheme.
+    // An image is large, and rarely needed twice.
     gcTime: 0,
     retry: false,
   });

@@ -12,6 +12,7 @@ const textures = createUniformTextures(2);
 const request: SnapshotRequest = {
   camera: OPEN_PACIFIC,
   textures,
+  colorScheme: 'light',
   width: 390,
   height: 844,
   pixelRatio: 1,
