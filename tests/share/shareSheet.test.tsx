@@ -130,7 +130,7 @@ describe('buoy card', () => {
 
   test('uses cached data offline and gives its age', async () => {
     await openCard(BUOY_URL);
-    phone.setOnline(false);
+    await act(async () => phone.setOnline(false));
 
     const card = await openCard(BUOY_URL);
 
