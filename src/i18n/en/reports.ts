@@ -143,7 +143,8 @@ export const reports = {
     leavesInMinutes: 'The area is blurred. Leaves the map in {{count}} min.',
     pending: {
       title: 'Waiting for a connection',
-      message: 'It can be posted for 15 minutes, as long as you don’t quit Offing.',
+      message:
+        'It posts if you reconnect within 15 minutes and don’t quit Offing. Otherwise you can re-verify it.',
     },
     hidden: {
       title: 'Report hidden',

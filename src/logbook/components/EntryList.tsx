@@ -19,6 +19,7 @@ interface EntryListProps {
   filterMonth: string | null;
   /** Stays at the top while the list scrolls. */
   header: ReactElement;
+  emptyState: ReactElement;
   onEndReached: () => void;
   onDelete: (entry: LogEntry) => void;
 }
@@ -28,6 +29,7 @@ export function EntryList({
   entries,
   filterMonth,
   header,
+  emptyState,
   onEndReached,
   onDelete,
 }: EntryListProps) {
@@ -69,6 +71,7 @@ export function EntryList({
       data={entries}
       renderItem={renderEntry}
       ListHeaderComponent={header}
+      ListEmptyComponent={<View style={styles.item}>{emptyState}</View>}
       stickyHeaderIndices={[0]}
       // With a sticky header, Android's default of clipping subviews misplaces rows.
       removeClippedSubviews={false}

@@ -4,13 +4,14 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { restartQueries } from '@/api/restartQueries';
 import { useServices } from '@/platform/services';
 import { IconButton } from '@/ui/IconButton';
-import { Sheet } from '@/ui/Sheet';
 import { SheetHeader } from '@/ui/SheetHeader';
 import { SkeletonRows } from '@/ui/SkeletonRows';
 import { StateMessage } from '@/ui/StateMessage';
 
+import { LOGBOOK_QUERY_KEY } from '../database';
 import { exportLogbook } from '../exportLogbook';
 import { useDeleteEntry } from '../hooks/useDeleteEntry';
 import { getEntryPagesQuery, getMonthCountsQuery } from '../logbookQueries';
@@ -23,9 +24,9 @@ export function LogbookScreen() {
   const services = useServices();
   const [chosenMonth, setChosenMonth] = useState<string | null>(null);
   const monthsQuery = useQuery(getMonthCountsQuery(services));
-  const monthCounts = monthsQuery.data;
+  const monthCounts = monthsQuery.data ?? [];
   // Deleting a month's last entry removes its filter.
-  const filter = monthCounts?.find(({ month }) => month === chosenMonth);
+  const filter = monthCounts.find(({ month }) => month === chosenMonth);
   const filterMonth = filter?.month ?? null;
   const pagesQuery = useInfiniteQuery(getEntryPagesQuery(services, filterMonth));
   const deletion = useDeleteEntry();
@@ -33,63 +34,57 @@ export function LogbookScreen() {
 
   useEffect(() => void syncLogbook(services), [services]);
 
-  if (monthsQuery.isError || pagesQuery.isError) {
-    const retry = () => void Promise.all([monthsQuery.refetch(), pagesQuery.refetch()]);
-    return (
-      <Sheet title={t('logbook.title')}>
+  const hasReadFailed = monthsQuery.isError || pagesQuery.isError;
+  const entries = hasReadFailed ? [] : (pagesQuery.data?.pages.flat() ?? []);
+  const count = filter?.entryCount ?? sum(monthCounts, ({ entryCount }) => entryCount);
+  const countText = count > 0 ? t('logbook.count', { count }) : undefined;
+  const errorMessage =
+    (deletion.hasFailed && t('logbook.delete.failed')) ||
+    (csvExport.isError && t('logbook.exportFailed'));
+
+  function renderEmptyState() {
+    if (hasReadFailed) {
+      const retry = () => void restartQueries(services, LOGBOOK_QUERY_KEY);
+      return (
         <StateMessage
           icon="warning"
           title={t('logbook.readError.title')}
           message={t('logbook.readError.message')}
           action={{ label: t('common.retry'), onPress: retry }}
         />
-      </Sheet>
-    );
-  }
-
-  if (!monthCounts || !pagesQuery.data) {
+      );
+    }
+    if (monthsQuery.isPending || count > 0) return <SkeletonRows rowCount={6} />;
     return (
-      <Sheet title={t('logbook.title')}>
-        <SkeletonRows rowCount={6} />
-      </Sheet>
+      <StateMessage
+        icon="logbook"
+        title={t('logbook.empty.title')}
+        message={t('logbook.empty.message')}
+        action={{ label: t('logbook.empty.action'), onPress: () => router.push('/report/new') }}
+      />
     );
   }
 
-  if (monthCounts.length === 0) {
-    return (
-      <Sheet title={t('logbook.title')}>
-        <StateMessage
-          icon="logbook"
-          title={t('logbook.empty.title')}
-          message={t('logbook.empty.message')}
-          action={{ label: t('logbook.empty.action'), onPress: () => router.push('/report/new') }}
-        />
-      </Sheet>
-    );
-  }
-
-  const count = filter?.entryCount ?? sum(monthCounts, ({ entryCount }) => entryCount);
-  const errorMessage =
-    (deletion.hasFailed && t('logbook.delete.failed')) ||
-    (csvExport.isError && t('logbook.exportFailed'));
-
+  // The list is mounted in every state, because an iOS form sheet binds to its first scroll view.
   return (
     <>
       <SheetHeader
         title={t('logbook.title')}
-        subtitle={errorMessage || t('logbook.count', { count })}
+        subtitle={errorMessage || countText}
         subtitleColor={errorMessage ? 'error' : 'secondaryText'}
         actions={
-          <IconButton
-            icon="export"
-            label={t('logbook.export')}
-            disabled={csvExport.isPending}
-            onPress={() => csvExport.mutate()}
-          />
+          count > 0 && (
+            <IconButton
+              icon="export"
+              label={t('logbook.export')}
+              disabled={csvExport.isPending}
+              onPress={() => csvExport.mutate()}
+            />
+          )
         }
       />
       <EntryList
-        entries={pagesQuery.data.pages.flat()}
+        entries={entries}
         filterMonth={filterMonth}
         header={
           <MonthFilter
@@ -98,6 +93,7 @@ export function LogbookScreen() {
             onChange={setChosenMonth}
           />
         }
+        emptyState={renderEmptyState()}
         onEndReached={() => void pagesQuery.fetchNextPage({ cancelRefetch: false })}
         onDelete={deletion.requestDeletion}
       />

@@ -20,6 +20,7 @@ export function MonthFilter({ months, value, onChange }: MonthFilterProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
+  if (months.length === 0) return null;
 
   function renderChip({ item: month }: { item: string | null }) {
     const isSelected = month === value;
