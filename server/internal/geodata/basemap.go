@@ -53,7 +53,7 @@ func (builder builder) encodeTiles(ctx context.Context, zoom int) ([]tile, error
 	// A unit is half a pixel at the lower zooms, and 19 m on the equator at maxTileZoom.
 	extent, toleranceUnits, labelZoom := 1024, 0.8, zoom
 	if zoom == maxTileZoom {
-		extent, toleranceUnits, labelZoom = 8192, 1.0, maxLabelZoom
+		extent, toleranceUnits, labelZoom = 8192, 1.35, maxLabelZoom
 	}
 	query, err := readScript("encode_tiles")
 	if err != nil {

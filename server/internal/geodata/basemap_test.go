@@ -102,3 +102,22 @@ func TestBuildBasemap(t *testing.T) {
 		assert.Equal(t, "Test Ocean", features[0].Properties.Name)
 	})
 }
+
+func TestCommittedBasemap(t *testing.T) {
+	requireGDAL(t)
+	archive, err := os.ReadFile("../../../assets/geodata/basemap.pmtiles")
+	require.NoError(t, err)
+
+	runCoverageCases(t, archive, []coverageCase{
+		{"Sydney is land", "land", -33.873, 151.207, true},
+		{"Sydney Harbour is not land", "land", -33.858, 151.245, false},
+		{"Sydney Heads is not land", "land", -33.8282, 151.2912, false},
+		{"Venice is land", "land", 45.439, 12.333, true},
+		{"Venice Lagoon is not land", "land", 45.38, 12.3, false},
+		{"Chicago is land", "land", 41.88, -87.65, true},
+		{"Lake Michigan is not land", "land", 41.9, -87.55, false},
+		{"Isle Royale is land", "land", 48, -88.85, true},
+		{"no coarse lake covers Lake Michigan", "lake", 43.5, -87, false},
+		{"Lake Geneva is drawn", "lake", 46.45, 6.55, true},
+	})
+}

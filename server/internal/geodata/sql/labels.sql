@@ -18,17 +18,22 @@ ANALYZE shore_section;
 
 -- A town's number of names in other languages measures how well known it is: Monterey outranks its larger neighbour
 -- Seaside. Capitals (PPLC) count fourfold.
--- Inland towns appear only when large, and districts and abandoned places not at all.
+-- Inland towns appear only when large, districts (PPLX) only on the waterfront and after all towns, and abandoned
+-- places not at all.
 CREATE TABLE town AS
-SELECT name, population, ST_Transform(location, 3857) AS geom,
+SELECT name, population, feature_code = 'PPLX' AS is_district, ST_Transform(location, 3857) AS geom,
     row_number() OVER (
-        ORDER BY (population + 100) * (5 + coalesce(cardinality(string_to_array(alternate_names, ',')), 0))
+        ORDER BY feature_code = 'PPLX',
+            (population + 100) * (5 + coalesce(cardinality(string_to_array(alternate_names, ',')), 0))
             * CASE feature_code WHEN 'PPLC' THEN 4 ELSE 1 END DESC, id
     ) AS priority
 FROM source_place, ST_Point(longitude, latitude, 4326) AS location
-WHERE feature_code NOT IN ('PPLX', 'PPLH', 'PPLQ', 'PPLW') AND abs(latitude) < 85 AND (
-    population >= 50000 OR feature_code = 'PPLC'
-    OR EXISTS (SELECT FROM shore_section WHERE ST_DWithin(shore_section.geom, location, 0.25))
+WHERE feature_code NOT IN ('PPLH', 'PPLQ', 'PPLW') AND abs(latitude) < 85 AND (
+    population >= 50000 AND feature_code <> 'PPLX' OR feature_code = 'PPLC'
+    OR EXISTS (
+        SELECT FROM shore_section
+        WHERE ST_DWithin(shore_section.geom, location, CASE feature_code WHEN 'PPLX' THEN 0.03 ELSE 0.25 END)
+    )
 );
 CREATE INDEX ON town USING gist (geom);
 ANALYZE town;
@@ -37,7 +42,11 @@ ANALYZE town;
 -- size class does. A pixel is 78,272 m at zoom 0.
 INSERT INTO label
 SELECT 'place', name,
-    least(greatest(ceil(ln(44 * 78272 / greatest(coalesce(nearest.distance, 1e8), 1)) / ln(2)), least(size_class, 6), 2), 13),
+    least(13, greatest(
+        ceil(ln(44 * 78272 / greatest(coalesce(nearest.distance, 1e8), 1)) / ln(2)),
+        least(size_class, 6),
+        CASE WHEN is_district THEN 9 ELSE 2 END
+    )),
     size_class, geom
 FROM town
     CROSS JOIN LATERAL (SELECT greatest(round(15 - 2 * log(population + 100)), 0) AS size_class) AS size
