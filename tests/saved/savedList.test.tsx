@@ -70,6 +70,19 @@ describe('rows', () => {
     expect(await screen.findByText('No wave data here')).toBeOnTheScreen();
   });
 
+  test('Try again loads the forecasts after the server was unreachable', async () => {
+    const phone = createPhone();
+    phone.api.isReachable = false;
+    await storeSubjects([CANYON]);
+    await launchApp(phone, '/search');
+    await advanceTime(3000);
+    phone.api.isReachable = true;
+
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Try again' }).at(-1)!);
+
+    expect(await screen.findByRole('button', { name: /^Canyon, 1.8 meters/ })).toBeOnTheScreen();
+  });
+
   test('a recent spot that is also saved is listed once', async () => {
     await storeSubjects([CANYON], [CANYON]);
     await launchApp(createPhone(), '/search');

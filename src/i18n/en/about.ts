@@ -127,7 +127,8 @@ export const about = {
       geoNames: { name: 'GeoNames', credit: 'Town names and positions, filtered. CC BY 4.0.' },
       gshhg: {
         name: 'GSHHG',
-        credit: 'Harbors, lagoons and the Great Lakes, by Paul Wessel and Walter H. F. Smith. LGPL 3 or later.',
+        credit:
+          'Harbors, lagoons and the Great Lakes, by Paul Wessel and Walter H. F. Smith. LGPL 3 or later.',
       },
       naturalEarth: {
         name: 'Natural Earth',

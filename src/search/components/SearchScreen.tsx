@@ -1,4 +1,11 @@
-import { useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 
@@ -32,7 +39,13 @@ export function SearchScreen() {
   const shownQuery = useDeferredValue(query);
 
   const isIndexing = index.placeStatus === 'pending';
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const earlyQueryRef = useRef<string | null>(null);
+
+  function changeText(newText: string) {
+    setText(newText);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   function openFirstResult() {
     earlyQueryRef.current = isIndexing ? query : null;
@@ -58,10 +71,11 @@ export function SearchScreen() {
       <SearchField
         value={text}
         autoFocus={shouldFocusField}
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={openFirstResult}
       />
       <ScrollView
+        ref={scrollViewRef}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -69,7 +83,7 @@ export function SearchScreen() {
       >
         {hasFailed && <Notice icon="warning" color="error" text={t('search.openFailed')} />}
         {shownQuery === '' ? (
-          <SearchStart onOpen={openDestination} onChooseExample={setText} />
+          <SearchStart onOpen={openDestination} onChooseExample={changeText} />
         ) : (
           <SearchResultList query={shownQuery} index={index} onOpen={openDestination} />
         )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { CachedDataNotice } from '@/saved/components/CachedDataNotice';
+import { ForecastStatus } from '@/saved/components/ForecastStatus';
 import { RecentSection } from '@/saved/components/RecentSection';
 import { SavedSection } from '@/saved/components/SavedSection';
 import { useRecentSubjects, useSavedSubjects } from '@/saved/savedStore';
@@ -32,7 +32,7 @@ export function SearchStart({ onOpen, onChooseExample }: SearchStartProps) {
 
   return (
     <>
-      <CachedDataNotice subjects={subjects} />
+      <ForecastStatus subjects={subjects} />
       {saved.length > 0 ? <SavedSection subjects={saved} onOpen={onOpen} /> : <SaveInvitation />}
       {recent.length > 0 && <RecentSection subjects={recent} onOpen={onOpen} />}
       {subjects.length === 0 && (

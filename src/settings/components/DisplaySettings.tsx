@@ -4,6 +4,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { palettes } from '@/ui/palette';
 import { Section } from '@/ui/Section';
 import { usePalette } from '@/ui/theme';
 
@@ -42,7 +43,11 @@ export function DisplaySettings() {
           trailing={
             // The whole row is the control, so the Switch only shows its state.
             <View aria-hidden style={styles.indicator}>
-              <Switch value={windLayer} trackColor={{ true: accent }} />
+              <Switch
+                value={windLayer}
+                trackColor={{ true: accent }}
+                thumbColor={palettes.light.card}
+              />
             </View>
           }
           onPress={toggleWindLayer}
