@@ -56,7 +56,6 @@ export class MapView {
     this.needsWaveDraw ||= scene.colorScheme !== this.scene.colorScheme;
     this.scene = scene;
     this.basemap.setScene(scene);
-    this.cancelFrame();
     this.requestFrame();
   }
 
@@ -94,7 +93,7 @@ export class MapView {
   }
 
   private requestFrame(): void {
-    if (!this.scene.isPaused) this.frameId ??= requestAnimationFrame(() => this.drawFrame());
+    this.frameId ??= requestAnimationFrame(() => this.drawFrame());
   }
 
   private cancelFrame(): void {
@@ -115,7 +114,8 @@ export class MapView {
     this.wind.draw(this.scene.windMode, this.fields, this.projection, time);
 
     if (hasNewFields && this.fields) this.options.onFieldsDrawn?.(this.fields.id);
-    if (this.needsWaveDraw || this.wind.isAnimated) this.requestFrame();
+    const isWindMoving = this.wind.isAnimated && !this.scene.isPaused;
+    if (this.needsWaveDraw || isWindMoving) this.requestFrame();
   }
 
   private showNextFields(time: number): void {

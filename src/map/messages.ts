@@ -51,7 +51,7 @@ export interface MapScene {
   colorScheme: ColorScheme;
   /** Camera moves are instant and steps do not cross-fade. */
   isMotionReduced: boolean;
-  /** No animation frames run: the app is in the background or a full-screen route covers the map. */
+  /** The wind stands still: the app is in the background or a route covers most of the map. */
   isPaused: boolean;
   insets: MapInsets;
   textures: ModelTextures | null;

@@ -89,6 +89,14 @@ test('a paused map draws no frames', async ({ map, page }) => {
   await expect.poll(() => countDrawCalls(page), POLL_OPTIONS).toEqual([0, 0, 0]);
 });
 
+test('a paused map still draws new waves, which show above a tall sheet', async ({ map, page }) => {
+  await map.start(OPEN_PACIFIC, { textures, isPaused: true });
+
+  await expect
+    .poll(() => countPixels(page, SEA_COLOR, CENTER, 20), POLL_OPTIONS)
+    .toBeGreaterThan(300);
+});
+
 test('arrows are static', async ({ map, page }) => {
   await map.start(OPEN_PACIFIC, { textures, windMode: 'arrows' });
   await waitForTrails(page);
