@@ -26,6 +26,7 @@ const light = {
   localWind: '#0E9384',
   compassWater: '#E7F0FA',
   compassLand: '#EFE8D6',
+  chartCursor: 'rgba(10, 102, 208, 0.2)',
 
   mapSpace: '#D3DFEE',
   mapLand: '#F3F1EA',
@@ -64,6 +65,7 @@ const dark: Palette = {
   localWind: '#41C9B4',
   compassWater: '#1F3048',
   compassLand: '#3B3C3A',
+  chartCursor: 'rgba(160, 205, 255, 0.26)',
 
   mapSpace: '#060C18',
   mapLand: '#242C38',

@@ -1,7 +1,7 @@
 import { expect, type App } from '../e2e/support/app';
 import { defineScreenshot } from './capture';
 
-const SANTA_CRUZ = { lat: 36.94, lon: -122.02 };
+const SANTA_CRUZ = { lat: 36.93, lon: -122.03 };
 
 async function openSpot(app: App, { lat, lon } = SANTA_CRUZ, name = '') {
   await app.launch(`/spot?lat=${lat}&lon=${lon}&name=${name}`, { camera: { lat, lon, zoom: 8 } });

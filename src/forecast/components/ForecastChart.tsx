@@ -6,7 +6,7 @@ import type { GridCell } from '@/api/types';
 import { useFormatter } from '@/format/useFormatter';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { Scrubber } from '@/ui/Scrubber';
-import { createThemedStyles, getTintColor } from '@/ui/theme';
+import { createThemedStyles } from '@/ui/theme';
 import { findClosestStep } from '@/waves/modelTime';
 
 import { getAxisMaxMeters } from '../chartLayout';
@@ -73,10 +73,11 @@ const useStyles = createThemedStyles((palette) =>
       position: 'absolute',
       top: 0,
       bottom: TIME_AXIS_HEIGHT,
-      borderRadius: 6,
-      borderWidth: 1,
+      // Side borders would cut through the labels, which are wider than a column.
+      borderTopWidth: 3,
+      borderBottomWidth: 3,
       borderColor: palette.accent,
-      backgroundColor: getTintColor(palette.accent),
+      backgroundColor: palette.chartCursor,
       pointerEvents: 'none',
     },
   }),

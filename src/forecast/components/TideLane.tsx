@@ -14,7 +14,7 @@ const LANE_HEIGHT = 58;
 const CURVE_TOP = LABEL_HEIGHT + 3;
 const CURVE_BOTTOM = LANE_HEIGHT - 5;
 /** Half the width of a time label, which must not cross the chart's edge. */
-const LABEL_MARGIN = 26;
+const LABEL_MARGIN = 28;
 
 interface TideLaneProps {
   layout: ChartLayout;
@@ -22,7 +22,7 @@ interface TideLaneProps {
   timeZone: string;
 }
 
-/** The tide curve, with the time of each high and low. */
+/** The tide curve, with the time of each high and low that has room for it. */
 export function TideLane({ layout, prediction, timeZone }: TideLaneProps) {
   const { t } = useTranslation();
   const { accent } = usePalette();
@@ -41,7 +41,14 @@ export function TideLane({ layout, prediction, timeZone }: TideLaneProps) {
     time: time.getTime(),
     x: timeScale(time),
     y: levelScale(levelMeters),
+    labelX: Math.max(LABEL_MARGIN, Math.min(width - LABEL_MARGIN, timeScale(time))),
   }));
+  const labeledExtremes = extremes.filter(({ labelX, y }, index) => {
+    const next = extremes[index + 1];
+    return (
+      !next || next.labelX - labelX >= 2 * LABEL_MARGIN || Math.abs(next.y - y) >= LABEL_HEIGHT
+    );
+  });
   const createArea = area<TideLevel>()
     .x((level) => timeScale(level.time))
     .y0(LANE_HEIGHT)
@@ -56,12 +63,8 @@ export function TideLane({ layout, prediction, timeZone }: TideLaneProps) {
           <Circle key={time} cx={x} cy={y} r={3} fill={accent} />
         ))}
       </Svg>
-      {extremes.map(({ time, x, y }) => (
-        <LaneLabel
-          key={time}
-          x={Math.max(LABEL_MARGIN, Math.min(width - LABEL_MARGIN, x))}
-          top={y - LABEL_HEIGHT - 4}
-        >
+      {labeledExtremes.map(({ time, labelX, y }) => (
+        <LaneLabel key={time} x={labelX} top={y - LABEL_HEIGHT - 4}>
           <LaneText color="text">{formatTime(time)}</LaneText>
         </LaneLabel>
       ))}

@@ -42,9 +42,16 @@ export function WaveCard({ heightMeters, spectrum, shoreFacing, openWaterLabel }
       style={styles.card}
     >
       <View style={styles.texts}>
-        <Text variant="label" color="secondaryText">
-          {t('waves.waveHeight')}
-        </Text>
+        <View style={styles.heading}>
+          <Text variant="label" color="secondaryText">
+            {t('waves.waveHeight')}
+          </Text>
+          {openWaterLabel && (
+            <Text variant="label" color="warning">
+              {openWaterLabel.text}
+            </Text>
+          )}
+        </View>
         <ValueText quantity={height} size="hero" />
         {hasPeak ? (
           <Text weight="600" maxScale={1.7}>
@@ -54,11 +61,6 @@ export function WaveCard({ heightMeters, spectrum, shoreFacing, openWaterLabel }
           </Text>
         ) : (
           <Text color="secondaryText">{missingPeakText}</Text>
-        )}
-        {openWaterLabel && (
-          <Text variant="label" color="warning">
-            {openWaterLabel.text}
-          </Text>
         )}
       </View>
       {spectrum && !isLargeText && (
@@ -71,4 +73,5 @@ export function WaveCard({ heightMeters, spectrum, shoreFacing, openWaterLabel }
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 10 },
   texts: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });
