@@ -108,6 +108,7 @@ export default function createAppConfig(): ExpoConfig {
             'Offing uses your location to center the map, list the waters near you and check that a report comes from the shore. Your exact location is never stored or shown.',
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
+          locationFullAccuracyPermission: false,
           motionUsagePermission: false,
         },
       ],
