@@ -48,15 +48,10 @@ func (s openStep) readCell(latitude, longitude float64, buffer *blockBuffer) (Ce
 		PeakDirection: values.getOptional(PeakDirection),
 		WindSpeed:     values.get(WindSpeed),
 		WindDirection: values.get(WindDirection),
+		WindGust:      values.getOptional(WindGust),
 		Partitions:    listPartitions(values),
 	}
 	cell.Latitude, cell.Longitude = s.waves.geometry.GetPosition(cellIndex)
-	if s.gust != nil {
-		// The gust is optional, so an unreadable one is reported as absent.
-		if gust, _, err := s.gust.readNearestRecord(cell.Latitude, cell.Longitude, buffer); err == nil {
-			cell.WindGust = gust.getOptional(WindGust)
-		}
-	}
 	return cell, nil
 }
 

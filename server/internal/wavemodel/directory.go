@@ -12,23 +12,6 @@ import (
 	"time"
 )
 
-const compactHourLayout = "2006010215"
-
-// FormatCompactHour formats a time as YYYYMMDDHH in UTC.
-func FormatCompactHour(hour time.Time) string { return hour.UTC().Format(compactHourLayout) }
-
-// ParseStepID parses a cycle and a valid time, each written YYYYMMDDHH.
-func ParseStepID(cycleHour, validHour string) (StepID, error) {
-	cycleTime, cycleErr := time.Parse(compactHourLayout, cycleHour)
-	validTime, validErr := time.Parse(compactHourLayout, validHour)
-	return StepID{CycleTime: cycleTime, ValidTime: validTime}, errors.Join(cycleErr, validErr)
-}
-
-// String is the name of the step's directory.
-func (s StepID) String() string {
-	return FormatCompactHour(s.CycleTime) + "-" + FormatCompactHour(s.ValidTime)
-}
-
 // versionDirectory holds a directory for each step. Its name carries the format version, so a binary
 // never opens files of another format.
 type versionDirectory string

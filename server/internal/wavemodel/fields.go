@@ -3,7 +3,6 @@ package wavemodel
 import (
 	"fmt"
 	"math"
-	"time"
 )
 
 // Field is one quantity of the model. Values are SI, except for temperature (°C) and cloud cover (%).
@@ -106,48 +105,3 @@ func (f Field) decode(code uint16) float64 {
 	// Dividing last gives the float64 nearest to the decimal value, which prints without a tail.
 	return (float64(code) + q.minimum*q.codesPerUnit) / q.codesPerUnit
 }
-
-// Layer is a group of fields that are downloaded and stored together.
-type Layer struct {
-	Name       string
-	firstField Field
-	fieldCount int
-	// requiredFieldCount is the number of leading fields that a cell needs to count as having data.
-	requiredFieldCount int
-}
-
-// A step is published once it has its WaveLayer. The other two come from the atmosphere model, have grids
-// of their own, and may be added later or never.
-var (
-	WaveLayer    = Layer{Name: "waves", firstField: WindSpeed, fieldCount: 17, requiredFieldCount: 3}
-	GustLayer    = Layer{Name: "gust", firstField: WindGust, fieldCount: 1, requiredFieldCount: 1}
-	WeatherLayer = Layer{Name: "weather", firstField: AirTemperature, fieldCount: 4, requiredFieldCount: 4}
-
-	allLayers = []Layer{WaveLayer, GustLayer, WeatherLayer}
-)
-
-// ListFields returns the layer's fields in the order of LayerData.Planes.
-func (l Layer) ListFields() []Field {
-	fields := make([]Field, l.fieldCount)
-	for index := range fields {
-		fields[index] = l.firstField + Field(index)
-	}
-	return fields
-}
-
-// LayerData is a layer of one step, ready to publish.
-type LayerData struct {
-	Step     StepID
-	Layer    Layer
-	Geometry Geometry
-	Planes   []Plane
-}
-
-// StepID names the forecast that one model run makes for one hour. Both times are whole hours in UTC.
-type StepID struct {
-	CycleTime time.Time
-	ValidTime time.Time
-}
-
-// ForecastHour is the number of hours from the cycle to the valid time.
-func (s StepID) ForecastHour() int { return int(s.ValidTime.Sub(s.CycleTime) / time.Hour) }

@@ -47,6 +47,12 @@ func (g Geometry) getCellIndex(row, column int) int {
 	return row*g.ColumnCount + (column%g.ColumnCount+g.ColumnCount)%g.ColumnCount
 }
 
+// locate returns the row and the unwrapped column of the cell that contains a position.
+func (g Geometry) locate(latitude, longitude float64) (row, column int) {
+	spacing := g.SpacingDegrees()
+	return int(math.Round((90 - latitude) / spacing)), int(math.Floor((longitude-g.West)/spacing + 0.5))
+}
+
 // findNearestCell returns the cell that contains the position if it has data, and otherwise the nearest
 // cell with data within the search radius.
 func (g Geometry) findNearestCell(mask cellMask, latitude, longitude float64) (cellIndex int, isFound bool) {
@@ -54,8 +60,7 @@ func (g Geometry) findNearestCell(mask cellMask, latitude, longitude float64) (c
 		return 0, false
 	}
 	spacing := g.SpacingDegrees()
-	centerRow := int(math.Round((90 - latitude) / spacing))
-	centerColumn := int(math.Floor((longitude-g.West)/spacing + 0.5))
+	centerRow, centerColumn := g.locate(latitude, longitude)
 	if center := g.getCellIndex(centerRow, centerColumn); mask.has(center) {
 		return center, true
 	}

@@ -10,8 +10,8 @@ import (
 	"os"
 )
 
-// maxBlockSize is the size of a block of the widest layer.
-const maxBlockSize = recordsPerBlock*int(WindGust)*codeSize + checksumSize
+// maxBlockSize is the size of a block of the widest file, the waves with their gust.
+const maxBlockSize = recordsPerBlock*int(WindGust+1)*codeSize + checksumSize
 
 // blockBuffer receives a block. One buffer serves all the reads of a request.
 type blockBuffer [maxBlockSize]byte
@@ -22,6 +22,7 @@ type layerFile struct {
 	file         *os.File
 	info         os.FileInfo
 	layer        Layer
+	hasGust      bool
 	geometry     Geometry
 	mask         cellMask
 	seed         uint32
@@ -55,7 +56,8 @@ func (f *layerFile) readHeaderAndMask(step StepID) error {
 	}
 	f.seed = crc32.Checksum(headerBytes, checksumTable)
 	f.geometry = Geometry{ColumnCount: int(header.ColumnCount), RowCount: int(header.RowCount), West: header.West}
-	if header != newLayerHeader(step, f.layer, f.geometry) || f.geometry.Validate() != nil {
+	f.hasGust = f.layer == WaveLayer && int(header.FieldCount) > WaveLayer.fieldCount
+	if header != newLayerHeader(step, f.getFieldCount(), f.geometry) || f.geometry.Validate() != nil {
 		return fmt.Errorf("%w: unexpected header %+v", ErrCorrupt, header)
 	}
 
@@ -80,7 +82,19 @@ func (f *layerFile) readSection(buffer []byte, offset int) ([]byte, error) {
 	return verifyChecksum(buffer, f.seed+uint32(offset))
 }
 
-func (f *layerFile) getRecordSize() int { return f.layer.fieldCount * codeSize }
+func (f *layerFile) getFieldCount() int {
+	if f.hasGust {
+		return f.layer.fieldCount + GustLayer.fieldCount
+	}
+	return f.layer.fieldCount
+}
+
+func (f *layerFile) getRecordSize() int { return f.getFieldCount() * codeSize }
+
+// getRecord returns the record at an index of consecutive records.
+func (f *layerFile) getRecord(records []byte, index int) record {
+	return record{firstField: f.layer.firstField, codes: records[index*f.getRecordSize():][:f.getRecordSize()]}
+}
 
 // locateBlock returns the offset of a block and its size with the checksum.
 func (f *layerFile) locateBlock(blockIndex int) (offset, size int) {
@@ -101,10 +115,11 @@ func (f *layerFile) readNearestRecord(latitude, longitude float64, buffer *block
 	if err != nil {
 		return record{}, 0, fmt.Errorf("read %s: %w", f.file.Name(), err)
 	}
-	return record{firstField: f.layer.firstField, codes: block[recordIndex%recordsPerBlock*f.getRecordSize():]}, cellIndex, nil
+	return f.getRecord(block, recordIndex%recordsPerBlock), cellIndex, nil
 }
 
-func (f *layerFile) verifyAllBlocks() error {
+// copyRecords verifies every block and writes its records to destination.
+func (f *layerFile) copyRecords(destination io.Writer) error {
 	reader := bufio.NewReaderSize(io.NewSectionReader(f.file, int64(f.blocksOffset), f.info.Size()), 1<<18)
 	var buffer blockBuffer
 	for blockIndex := 0; blockIndex*recordsPerBlock < f.mask.countRecords(); blockIndex++ {
@@ -112,7 +127,11 @@ func (f *layerFile) verifyAllBlocks() error {
 		if _, err := io.ReadFull(reader, buffer[:size]); err != nil {
 			return fmt.Errorf("%w: %w", ErrCorrupt, err)
 		}
-		if _, err := verifyChecksum(buffer[:size], f.seed+uint32(offset)); err != nil {
+		records, err := verifyChecksum(buffer[:size], f.seed+uint32(offset))
+		if err != nil {
+			return err
+		}
+		if _, err := destination.Write(records); err != nil {
 			return err
 		}
 	}

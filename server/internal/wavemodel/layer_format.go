@@ -34,9 +34,9 @@ type layerHeader struct {
 	CycleUnix, ValidUnix      int64
 }
 
-func newLayerHeader(step StepID, layer Layer, geometry Geometry) layerHeader {
+func newLayerHeader(step StepID, fieldCount int, geometry Geometry) layerHeader {
 	return layerHeader{
-		FormatVersion: formatVersion, FieldCount: uint32(layer.fieldCount),
+		FormatVersion: formatVersion, FieldCount: uint32(fieldCount),
 		ColumnCount: uint32(geometry.ColumnCount), RowCount: uint32(geometry.RowCount), West: geometry.West,
 		CycleUnix: step.CycleTime.Unix(), ValidUnix: step.ValidTime.Unix(),
 	}
@@ -58,7 +58,7 @@ func verifyChecksum(section []byte, seed uint32) ([]byte, error) {
 
 func encodeLayer(data LayerData, mask cellMask) ([]byte, error) {
 	recordCount := mask.countRecords()
-	header := newLayerHeader(data.Step, data.Layer, data.Geometry)
+	header := newLayerHeader(data.Step, len(data.Planes), data.Geometry)
 	blockSize := recordsPerBlock*len(data.Planes)*codeSize + checksumSize
 	capacity := binary.Size(header) + binary.Size(mask.words) + 2*checksumSize + (recordCount/recordsPerBlock+1)*blockSize
 
@@ -104,7 +104,10 @@ func (r record) getCode(field Field) uint16 {
 	return binary.LittleEndian.Uint16(r.codes[(field-r.firstField)*codeSize:])
 }
 
-func (r record) has(field Field) bool { return r.getCode(field) != missingCode }
+// has is false for the gust of a wave file that has none yet.
+func (r record) has(field Field) bool {
+	return int(field-r.firstField)*codeSize < len(r.codes) && r.getCode(field) != missingCode
+}
 
 func (r record) get(field Field) float64 { return field.decode(r.getCode(field)) }
 

@@ -3,6 +3,7 @@ package wavemodel
 import (
 	"cmp"
 	"errors"
+	"io"
 	"io/fs"
 	"os"
 	"slices"
@@ -14,6 +15,9 @@ const textureRetention = 6 * time.Hour
 
 // IsIntact reads a whole layer, and the textures with a wave layer, and checks every checksum.
 func (w *Writer) IsIntact(step StepID, layer Layer) bool {
+	if layer == GustLayer {
+		return w.hasGust(step)
+	}
 	file, err := openLayerFile(w.directory.getLayerPath(step, layer), step, layer)
 	if err != nil {
 		return false
@@ -26,7 +30,7 @@ func (w *Writer) IsIntact(step StepID, layer Layer) bool {
 			}
 		}
 	}
-	return file.verifyAllBlocks() == nil
+	return file.copyRecords(io.Discard) == nil
 }
 
 // ListSteps returns the steps that have a directory for a valid time, intact or not, newest cycle first.
@@ -37,7 +41,7 @@ func (w *Writer) ListSteps(validTime time.Time) ([]StepID, error) {
 
 // Retire deletes a step's layers. Its textures stay until Prune finds them expired.
 func (w *Writer) Retire(step StepID, now time.Time) error {
-	for _, layer := range allLayers {
+	for _, layer := range storedLayers {
 		err := os.Remove(w.directory.getLayerPath(step, layer))
 		if err == nil {
 			// The directory's modification time records when the step was retired.

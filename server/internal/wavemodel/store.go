@@ -9,6 +9,7 @@ import (
 	"io/fs"
 	"log/slog"
 	"os"
+	"slices"
 	"sync"
 	"time"
 )
@@ -33,10 +34,10 @@ type Store struct {
 	validTimes []time.Time
 }
 
-// openStep is the newest readable step for a valid time. gust and weather may be nil.
+// openStep is the newest readable step for a valid time. weather may be nil.
 type openStep struct {
-	id                   StepID
-	waves, gust, weather *layerFile
+	id             StepID
+	waves, weather *layerFile
 }
 
 // OpenStore opens gridDirectory, which need not exist yet, and polls it until Close.
@@ -79,11 +80,28 @@ func (s *Store) poll(ctx context.Context) {
 func (s *Store) Refresh() error {
 	s.refreshMutex.Lock()
 	defer s.refreshMutex.Unlock()
+	for previousTimes := s.validTimes; ; {
+		steps, openFiles, err := s.scanSteps()
+		if err != nil {
+			return err
+		}
+		// A scan misses an hour that the writer replaces meanwhile: the new step is not listed yet, and the old
+		// one is already retired. So an hour is dropped only when two scans in a row lack it.
+		validTimes := listValidTimes(steps)
+		if containsAllTimes(validTimes, previousTimes) {
+			s.replaceSteps(steps, openFiles)
+			return nil
+		}
+		closeUnusedFiles(openFiles, s.openFiles)
+		previousTimes = validTimes
+	}
+}
+
+func (s *Store) scanSteps() ([]openStep, map[string]*layerFile, error) {
 	ids, err := s.directory.listSteps()
 	if err != nil {
-		return fmt.Errorf("list model steps: %w", err)
+		return nil, nil, fmt.Errorf("list model steps: %w", err)
 	}
-
 	var steps []openStep
 	openFiles := map[string]*layerFile{}
 	for _, id := range ids {
@@ -91,12 +109,10 @@ func (s *Store) Refresh() error {
 			continue
 		}
 		if waves := s.loadLayer(id, WaveLayer, openFiles); waves != nil {
-			gust, weather := s.loadLayer(id, GustLayer, openFiles), s.loadLayer(id, WeatherLayer, openFiles)
-			steps = append(steps, openStep{id: id, waves: waves, gust: gust, weather: weather})
+			steps = append(steps, openStep{id: id, waves: waves, weather: s.loadLayer(id, WeatherLayer, openFiles)})
 		}
 	}
-	s.replaceSteps(steps, openFiles)
-	return nil
+	return steps, openFiles, nil
 }
 
 // loadLayer adds the layer to openFiles, reopening it only if it changed. It returns nil for a layer that
@@ -121,18 +137,30 @@ func (s *Store) loadLayer(step StepID, layer Layer, openFiles map[string]*layerF
 }
 
 func (s *Store) replaceSteps(steps []openStep, openFiles map[string]*layerFile) {
+	s.stepsMutex.Lock()
+	s.steps, s.validTimes = steps, listValidTimes(steps)
+	s.stepsMutex.Unlock()
+
+	closeUnusedFiles(s.openFiles, openFiles)
+	s.openFiles = openFiles
+}
+
+func closeUnusedFiles(files, usedFiles map[string]*layerFile) {
+	for path, file := range files {
+		if usedFiles[path] != file {
+			file.close()
+		}
+	}
+}
+
+func listValidTimes(steps []openStep) []time.Time {
 	validTimes := make([]time.Time, len(steps))
 	for index, step := range steps {
 		validTimes[index] = step.id.ValidTime
 	}
-	s.stepsMutex.Lock()
-	s.steps, s.validTimes = steps, validTimes
-	s.stepsMutex.Unlock()
+	return validTimes
+}
 
-	for path, file := range s.openFiles {
-		if openFiles[path] != file {
-			file.close()
-		}
-	}
-	s.openFiles = openFiles
+func containsAllTimes(times, required []time.Time) bool {
+	return !slices.ContainsFunc(required, func(target time.Time) bool { return !slices.ContainsFunc(times, target.Equal) })
 }

@@ -73,6 +73,9 @@ func (w *Writer) Publish(data LayerData) error {
 	if mask.countRecords() == 0 {
 		return ErrEmptyLayer
 	}
+	if data.Layer == GustLayer {
+		return w.addGust(data)
+	}
 
 	var layer, height, wind []byte
 	var group errgroup.Group

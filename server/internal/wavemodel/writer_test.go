@@ -40,7 +40,7 @@ func TestOpenWriterDeletesPartialFiles(t *testing.T) {
 
 func TestPublishStaysWithinTheSizeLimit(t *testing.T) {
 	store := newHourlyStore(t, 1)
-	sparsePath := filepath.Join(store.GetStepPath(wavemodeltest.NewStepID(addHours(1))), "gust.layer")
+	sparsePath := filepath.Join(store.GetStepPath(wavemodeltest.NewStepID(addHours(1))), "weather.layer")
 	require.NoError(t, os.WriteFile(sparsePath, nil, 0o644))
 	require.NoError(t, os.Truncate(sparsePath, wavemodel.MaxStoreBytes-1_000_000))
 
@@ -88,4 +88,32 @@ func TestPruneKeepsTheClosestStepThatIsIntact(t *testing.T) {
 	actual, err := store.FindStep(addHours(50))
 	require.NoError(t, err)
 	assert.Equal(t, []time.Time{addHours(1)}, actual.AvailableTimes)
+}
+
+func TestAddingTheGustKeepsEveryWaveValue(t *testing.T) {
+	store, step := wavemodeltest.NewStore(t), wavemodeltest.NewStepID(noon)
+	store.Publish(step, wavemodel.WaveLayer, func(latitude, longitude float64) wavemodeltest.Values {
+		if int(latitude+longitude)%6 == 0 {
+			return nil
+		}
+		return wavemodeltest.NewSea(10 + latitude/20 + longitude/50)
+	})
+	readAllCells := func() (cells []wavemodel.Cell) {
+		for cellIndex := range store.Geometry.CellCount() {
+			latitude, longitude := store.Geometry.GetPosition(cellIndex)
+			if cell, err := store.ReadCell(latitude, longitude, noon); err == nil {
+				cells = append(cells, cell)
+			}
+		}
+		return cells
+	}
+	expected := readAllCells()
+	require.NotEmpty(t, expected)
+	for index := range expected {
+		expected[index].WindGust = new(9.5)
+	}
+
+	store.Publish(step, wavemodel.GustLayer, wavemodeltest.Everywhere(wavemodeltest.Values{wavemodel.WindGust: 9.5}))
+
+	assert.Equal(t, expected, readAllCells())
 }
