@@ -41,6 +41,7 @@ func readResponse(ctx context.Context, request request, onProgress func()) ([]by
 	if err != nil {
 		return nil, err
 	}
+	httpRequest.Header.Set("User-Agent", "Offing")
 	if request.rangeHeader != "" {
 		httpRequest.Header.Set("Range", request.rangeHeader)
 	}

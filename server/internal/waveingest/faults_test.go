@@ -155,7 +155,7 @@ func TestInterruptedPassResumes(t *testing.T) {
 }
 
 func TestCorruptFileIsIngestedAgain(t *testing.T) {
-	for _, name := range []string{"waves.layer", "gust.layer", "weather.layer", "height.png", "wind.png"} {
+	for _, name := range []string{"waves.layer", "weather.layer", "height.png", "wind.png"} {
 		t.Run(name, func(t *testing.T) {
 			h := newHarness(t)
 			h.requirePass()
@@ -184,4 +184,23 @@ func TestPassDoesNothingWhileAnotherWorkerHoldsTheStore(t *testing.T) {
 	h.requirePass()
 
 	assert.Empty(t, h.takeWaveRequests())
+}
+
+func TestDamagedFileIsDownloadedAtDoublingIntervals(t *testing.T) {
+	h := newHarness(t)
+	damagedStep, startTime := newStep(0, 6), h.now
+	h.setFault(func(request modelRequest) bool { return request.step == damagedStep }, serveBody(""))
+	ingester, err := New(h.options)
+	require.NoError(t, err)
+
+	var actualMinutes []int
+	for minute := 0; minute <= 45; minute += 5 {
+		h.now = startTime.Add(time.Duration(minute) * time.Minute)
+		require.ErrorContains(t, ingester.Run(t.Context()), "the GRIB2 file is empty")
+		if slices.Contains(h.takeWaveRequests(), damagedStep) {
+			actualMinutes = append(actualMinutes, minute)
+		}
+	}
+
+	assert.Equal(t, []int{0, 5, 10, 20, 40}, actualMinutes)
 }

@@ -32,10 +32,11 @@ type Options struct {
 	Logger            *slog.Logger
 }
 
-// Ingester downloads, validates and publishes model steps.
+// Ingester downloads, validates and publishes model steps. It is not safe for concurrent use.
 type Ingester struct {
-	options Options
-	client  *nomads.Client
+	options    Options
+	client     *nomads.Client
+	rejections map[wavemodel.StepID]rejection
 }
 
 // New validates options and returns an Ingester.
@@ -43,15 +44,12 @@ func New(options Options) (*Ingester, error) {
 	if options.HorizonHours < 0 || options.HorizonHours > MaxHorizonHours {
 		return nil, fmt.Errorf("the forecast horizon is %d hours, expected 0 to %d", options.HorizonHours, MaxHorizonHours)
 	}
-	if options.DecodeParallelism < 0 {
-		return nil, fmt.Errorf("the decode parallelism is %d, expected 0 or more", options.DecodeParallelism)
-	}
 	options.DecodeParallelism = cmp.Or(options.DecodeParallelism, getDefaultParallelism())
 	client, err := nomads.NewClient(options.NOMADS)
 	if err != nil {
 		return nil, err
 	}
-	return &Ingester{options: options, client: client}, nil
+	return &Ingester{options: options, client: client, rejections: map[wavemodel.StepID]rejection{}}, nil
 }
 
 // Run makes one pass over the schedule: it publishes each step that is missing, corrupt or available from

@@ -50,6 +50,7 @@ func (p *pass) getFile(step wavemodel.StepID) nomads.File {
 }
 
 func (p *pass) prune() error {
+	p.deleteOutdatedRejections()
 	latest := p.now.Add(time.Duration(p.options.HorizonHours+1) * time.Hour)
 	if err := p.writer.Prune(p.now, p.now.Add(-pastRetention), latest); err != nil {
 		return fmt.Errorf("prune the model store: %w", err)
@@ -120,11 +121,7 @@ func (p *pass) updateStep(ctx context.Context, validTime time.Time, progress str
 
 // ingestWaves returns an error only if the pass cannot continue.
 func (p *pass) ingestWaves(ctx context.Context, step wavemodel.StepID) (isPublished bool, err error) {
-	var data wavemodel.LayerData
-	content, err := p.client.FetchWaveFile(ctx, p.getFile(step))
-	if err == nil {
-		data, err = DecodeLayer(ctx, content, step, wavemodel.WaveLayer, p.options.DecodeParallelism)
-	}
+	data, err := p.fetchWaves(ctx, step)
 	if err == nil {
 		if err = p.writer.Publish(data); err != nil && !errors.Is(err, wavemodel.ErrEmptyLayer) {
 			return false, fmt.Errorf("publish step %s: %w", step, err)
