@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS postgis;
-
 CREATE TABLE shoreline (
     line geography(MultiLineString, 4326) NOT NULL
 );

@@ -27,8 +27,11 @@ func run(ctx context.Context, logger *slog.Logger) error {
 	}
 	defer pool.Close()
 
-	if err := database.Migrate(pool); err != nil {
+	if err := database.Migrate(ctx, pool); err != nil {
 		return err
+	}
+	if err := database.DisableParameterLogging(ctx, pool); err != nil {
+		logger.WarnContext(ctx, "PostgreSQL can log query parameters until an administrator disables that", "error", err)
 	}
 	if err := coastlinedata.Import(ctx, pool, logger); err != nil {
 		return err

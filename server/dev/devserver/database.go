@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/golang-migrate/migrate/v4"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -46,17 +47,11 @@ func prepareDatabase(ctx context.Context, pool *pgxpool.Pool, isFresh bool) erro
 		return describeDatabaseError(connection, err)
 	}
 
-	var hasPostGIS bool
-	if err := pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_available_extensions WHERE name = 'postgis')").Scan(&hasPostGIS); err != nil {
-		return describeDatabaseError(connection, err)
-	}
-	if !hasPostGIS {
-		return fmt.Errorf("PostGIS is missing from the PostgreSQL server at %s:%d: install it and try again", connection.Host, connection.Port)
-	}
-	if err := database.Migrate(pool); err != nil {
+	err = database.Migrate(ctx, pool)
+	if _, isDirty := errors.AsType[migrate.ErrDirty](err); isDirty {
 		return fmt.Errorf("%w (the -fresh flag recreates the database)", err)
 	}
-	return nil
+	return err
 }
 
 func executeMaintenance(ctx context.Context, connection *pgx.ConnConfig, statement string) error {

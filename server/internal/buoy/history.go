@@ -38,22 +38,22 @@ func (store *Store) GetHistory(ctx context.Context, stationID string, duration t
 		SELECT time, wvht, dpd, mwd, wtmp, atmp, wspd, wdir, gst FROM buoy_observations
 		WHERE station_id = $1 AND time BETWEEN $2 AND $3 ORDER BY time`,
 		history.StationID, start, end,
-	).Query(collectInto(&history.Observations, func(row *ndbc.Row) (*time.Time, []any) {
-		return &row.Time, listWeatherTargets(&row.Weather)
+	).Query(collectInto(&history.Observations, func(row *ndbc.Row) []any {
+		return append([]any{&row.Time}, listWeatherTargets(&row.Weather)...)
 	}))
 	batch.Queue(`
 		SELECT time, swh, swp, swd, wwh, wwp, wwd FROM buoy_splits
 		WHERE station_id = $1 AND time BETWEEN $2 AND $3 ORDER BY time`,
 		history.StationID, start.Add(-maxSplitOffset), end,
-	).Query(collectInto(&splits, func(row *ndbc.Row) (*time.Time, []any) {
-		return &row.Time, listSplitTargets(&row.Split)
+	).Query(collectInto(&splits, func(row *ndbc.Row) []any {
+		return append([]any{&row.Time}, listSplitTargets(&row.Split)...)
 	}))
 	batch.Queue(`
 		SELECT time, hs, tp, wind_speed FROM buoy_model_estimates
 		WHERE station_id = $1 AND time BETWEEN $2 AND $3 ORDER BY time`,
 		history.StationID, start, now.Add(estimateHorizon),
-	).Query(collectInto(&history.ModelEstimates, func(estimate *ModelEstimate) (*time.Time, []any) {
-		return &estimate.Time, []any{&estimate.WaveHeight, &estimate.PeakPeriod, &estimate.WindSpeed}
+	).Query(collectInto(&history.ModelEstimates, func(estimate *ModelEstimate) []any {
+		return []any{&estimate.Time, &estimate.WaveHeight, &estimate.PeakPeriod, &estimate.WindSpeed}
 	}))
 
 	err := store.executeBatch(ctx, "get history", batch)
@@ -67,14 +67,13 @@ func (store *Store) GetHistory(ctx context.Context, stationID string, duration t
 	return history, nil
 }
 
-// collectInto returns a batch callback that scans rows of a time, which it converts to UTC, and further values.
-func collectInto[T any](series *[]T, getTargets func(*T) (*time.Time, []any)) func(pgx.Rows) error {
-	return func(rows pgx.Rows) (err error) {
-		*series, err = pgx.CollectRows(rows, func(row pgx.CollectableRow) (item T, err error) {
-			timeTarget, valueTargets := getTargets(&item)
-			err = row.Scan(append([]any{timeTarget}, valueTargets...)...)
-			*timeTarget = timeTarget.UTC()
-			return item, err
+// collectInto returns a batch callback that scans each row into an item of series.
+func collectInto[T any](series *[]T, listTargets func(*T) []any) func(pgx.Rows) error {
+	return func(rows pgx.Rows) error {
+		var item T
+		_, err := pgx.ForEachRow(rows, listTargets(&item), func() error {
+			*series = append(*series, item)
+			return nil
 		})
 		return err
 	}

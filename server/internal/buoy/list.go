@@ -78,7 +78,6 @@ func scanBuoy(row pgx.CollectableRow, now time.Time) (Buoy, error) {
 		return Buoy{}, err
 	}
 	buoy.Name = formatDisplayName(buoy.ID, buoy.Name)
-	buoy.Latest.Time = buoy.Latest.Time.UTC()
 	buoy.IsStale = now.Sub(buoy.Latest.Time) > staleAge
 	return buoy, nil
 }

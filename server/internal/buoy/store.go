@@ -53,7 +53,7 @@ func (store *Store) GetNewestObservationTime(ctx context.Context) (time.Time, er
 	if err != nil {
 		return time.Time{}, fmt.Errorf("query newest observation time: %w", err)
 	}
-	return newestTime.UTC(), nil
+	return newestTime, nil
 }
 
 // DeleteExpired removes the rows that no query can return any more.

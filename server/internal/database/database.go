@@ -3,17 +3,12 @@ package database
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
-	"github.com/golang-migrate/migrate/v4"
-	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
-	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/jackc/pgx/v5/stdlib"
-
-	"offing/server/migrations"
 )
 
 const defaultConnectTimeout = 5 * time.Second
@@ -27,28 +22,14 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if poolConfig.ConnConfig.ConnectTimeout == 0 {
 		poolConfig.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}
+	poolConfig.AfterConnect = scanTimesInUTC
 	return pgxpool.NewWithConfig(ctx, poolConfig)
 }
 
-// Migrate applies the pending migrations. Concurrent callers are serialised by an advisory lock.
-func Migrate(pool *pgxpool.Pool) (err error) {
-	source, err := iofs.New(migrations.Files, ".")
-	if err != nil {
-		return fmt.Errorf("read migrations: %w", err)
-	}
-	driver, err := migratepgx.WithInstance(stdlib.OpenDBFromPool(pool), &migratepgx.Config{})
-	if err != nil {
-		return fmt.Errorf("connect to PostgreSQL: %w", err)
-	}
-	// The driver holds a pooled connection, and pool.Close blocks until it is released.
-	defer func() { err = errors.Join(err, driver.Close()) }()
-
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx", driver)
-	if err != nil {
-		return fmt.Errorf("create migrator: %w", err)
-	}
-	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
-		return fmt.Errorf("apply migrations: %w", err)
-	}
+// scanTimesInUTC replaces pgx's default, the process's time zone, which would put an offset into JSON.
+func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
 	return nil
 }

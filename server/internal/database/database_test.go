@@ -2,6 +2,7 @@ package database_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -9,16 +10,16 @@ import (
 	"offing/server/internal/database/databasetest"
 )
 
-func TestMigrateAcceptsAnUpToDateDatabase(t *testing.T) {
-	require.NoError(t, database.Migrate(databasetest.NewPool(t)))
+func TestOpenDoesNotConnect(t *testing.T) {
+	require.Zero(t, databasetest.NewPool(t).Stat().NewConnsCount())
 }
 
-func TestOpenDoesNotConnect(t *testing.T) {
-	pool, err := database.Open(t.Context(), databasetest.NewURL(t))
-	require.NoError(t, err)
-	defer pool.Close()
+func TestTimesAreScannedInUTC(t *testing.T) {
+	var actual time.Time
 
-	require.Zero(t, pool.Stat().NewConnsCount())
+	require.NoError(t, databasetest.NewPool(t).QueryRow(t.Context(), "SELECT now()").Scan(&actual))
+
+	require.Same(t, time.UTC, actual.Location())
 }
 
 func TestOpenOmitsThePasswordFromAParseError(t *testing.T) {

@@ -58,10 +58,11 @@ func (service *Service) Create(ctx context.Context, submission Submission) (Repo
 
 // FindPrevious returns the report with the submission's ID and DeleteToken, ErrIDConflict or ErrNotFound.
 func (service *Service) FindPrevious(ctx context.Context, submission Submission) (Report, error) {
+	var report Report
 	var hasSameToken bool
 	row := service.pool.QueryRow(ctx, "SELECT "+reportColumns+", delete_token_hash = $2 FROM reports WHERE id = $1",
 		submission.ID, hashDeleteToken(submission.DeleteToken))
-	report, err := scanReport(row, &hasSameToken)
+	err := row.Scan(append(report.listScanTargets(), &hasSameToken)...)
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
 		return Report{}, ErrNotFound

@@ -13,18 +13,16 @@ const reportColumns = `id, ST_Y(cell), ST_X(cell), created_at, size, surface, sh
 
 var errDuplicateID = errors.New("report id exists")
 
-// scanReport reads reportColumns, then any further columns into extraTargets.
-func scanReport(row pgx.Row, extraTargets ...any) (Report, error) {
-	var report Report
+// listScanTargets returns the destinations of reportColumns.
+func (report *Report) listScanTargets() []any {
 	weather := &report.Weather
-	err := row.Scan(append([]any{
-		&report.ID, &report.Cell.Lat, &report.Cell.Lon, &report.CreatedAt,
+	return []any{
+		// pgx copies into a byte array, whereas it fills a uuid.UUID by formatting and parsing text.
+		(*[16]byte)(&report.ID), &report.Cell.Lat, &report.Cell.Lon, &report.CreatedAt,
 		&report.Size, &report.Surface, &report.Shape, &report.Crowd, &report.Note,
 		&weather.AirTemperature, &weather.WindSpeed, &weather.WindDirection, &weather.Sky, &weather.StationName,
 		&weather.WaveHeight, &weather.WavePeriod, &weather.WaveDirection,
-	}, extraTargets...)...)
-	report.CreatedAt = report.CreatedAt.UTC()
-	return report, err
+	}
 }
 
 // insertReport returns errDuplicateID when the id exists. It waits for a concurrent insert of the id to finish.

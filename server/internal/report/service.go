@@ -30,8 +30,10 @@ func NewService(pool *pgxpool.Pool, weather WeatherSources, now func() time.Time
 
 // Get returns an unexpired report, or ErrNotFound.
 func (service *Service) Get(ctx context.Context, id uuid.UUID) (Report, error) {
-	report, err := scanReport(service.pool.QueryRow(ctx,
-		"SELECT "+reportColumns+" FROM reports WHERE id = $1 AND created_at > $2", id, service.now().Add(-lifetime)))
+	var report Report
+	err := service.pool.QueryRow(ctx,
+		"SELECT "+reportColumns+" FROM reports WHERE id = $1 AND created_at > $2", id, service.now().Add(-lifetime),
+	).Scan(report.listScanTargets()...)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Report{}, ErrNotFound
 	}
@@ -52,8 +54,11 @@ func (service *Service) List(ctx context.Context, box BoundingBox) ([]Report, er
 			ORDER BY created_at DESC, id LIMIT $6`,
 			pgx.QueryExecModeCacheDescribe,
 			part.West, part.South, part.East, part.North, service.now().Add(-lifetime), maxListLength)
-		var err error
-		reports, err = pgx.AppendRows(reports, rows, func(row pgx.CollectableRow) (Report, error) { return scanReport(row) })
+		var report Report
+		_, err := pgx.ForEachRow(rows, report.listScanTargets(), func() error {
+			reports = append(reports, report)
+			return nil
+		})
 		if err != nil {
 			return nil, fmt.Errorf("query reports: %w", err)
 		}

@@ -24,7 +24,13 @@ var serverURL = cmp.Or(os.Getenv("TEST_DATABASE_URL"), "postgres://localhost:543
 // NewPool returns a pool on a new migrated database, which is dropped when the test ends.
 func NewPool(tb testing.TB) *pgxpool.Pool {
 	tb.Helper()
-	pool, err := database.Open(context.Background(), NewURL(tb))
+	return OpenPool(tb, NewURL(tb))
+}
+
+// OpenPool returns a pool that is closed when the test ends.
+func OpenPool(tb testing.TB, databaseURL string) *pgxpool.Pool {
+	tb.Helper()
+	pool, err := database.Open(context.Background(), databaseURL)
 	require.NoError(tb, err)
 	tb.Cleanup(pool.Close)
 	return pool
@@ -35,9 +41,19 @@ func NewURL(tb testing.TB) string {
 	tb.Helper()
 	template, err := getTemplate()
 	require.NoError(tb, err, "the tests need PostgreSQL with PostGIS at TEST_DATABASE_URL")
+	return copyDatabase(tb, template.name)
+}
 
+// NewEmptyURL is NewURL without PostGIS and the migrations.
+func NewEmptyURL(tb testing.TB) string {
+	tb.Helper()
+	return copyDatabase(tb, "template0")
+}
+
+func copyDatabase(tb testing.TB, templateName string) string {
+	tb.Helper()
 	name := "offing_test_" + strings.ToLower(rand.Text())
-	require.NoError(tb, executeOnServer(fmt.Sprintf("CREATE DATABASE %s TEMPLATE %s", name, template.name)))
+	require.NoError(tb, executeOnServer(fmt.Sprintf("CREATE DATABASE %s TEMPLATE %s", name, templateName)))
 	tb.Cleanup(func() {
 		require.NoError(tb, executeOnServer(fmt.Sprintf("DROP DATABASE %s WITH (FORCE)", name)))
 	})

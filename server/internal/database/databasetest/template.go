@@ -104,7 +104,7 @@ func createTemplate(ctx context.Context, name string) error {
 	if err != nil {
 		return err
 	}
-	err = database.Migrate(pool)
+	err = database.Migrate(ctx, pool)
 	pool.Close()
 	if err != nil {
 		return err
