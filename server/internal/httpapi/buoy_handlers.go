@@ -49,7 +49,7 @@ func (s *Server) GetBuoyHistory(c *gin.Context, id string, params GetBuoyHistory
 		respondWithError(c, err)
 		return
 	}
-	encoded, err := encodeJSON(convertBuoyHistory(history))
+	encoded, err := encodeJSON(convertBuoyHistory(history), fastestCompressor)
 	if err != nil {
 		respondWithError(c, err)
 		return

@@ -1,26 +1,17 @@
 package httpapi
 
 import (
-	"bytes"
 	"crypto/sha256"
 	"encoding/json"
 	"fmt"
 	"net/http"
-	"strconv"
 	"strings"
 	"sync"
 
 	"github.com/gin-gonic/gin"
-	"github.com/klauspost/compress/gzip"
 )
 
 const jsonContentType = "application/json; charset=utf-8"
-
-// A gzip.Writer allocates about 1 MB, so writers are reused.
-var gzipWriters = sync.Pool{New: func() any {
-	writer, _ := gzip.NewWriterLevel(nil, gzip.BestSpeed) // Fails only for an invalid level.
-	return writer
-}}
 
 // encodedJSON is a response body that many requests can share.
 type encodedJSON struct {
@@ -30,7 +21,7 @@ type encodedJSON struct {
 }
 
 // encodeJSON marshals value for respondWithEncodedJSON, which compresses it at most once.
-func encodeJSON(value any) (*encodedJSON, error) {
+func encodeJSON(value any, compressor *gzipCompressor) (*encodedJSON, error) {
 	body, err := json.Marshal(value)
 	if err != nil {
 		return nil, fmt.Errorf("marshal %T: %w", value, err)
@@ -38,7 +29,7 @@ func encodeJSON(value any) (*encodedJSON, error) {
 	digest := sha256.Sum256(body)
 	return &encodedJSON{
 		body:        body,
-		getGzipBody: sync.OnceValue(func() []byte { return compressBody(body) }),
+		getGzipBody: sync.OnceValue(func() []byte { return compressor.compress(body) }),
 		// The tag is weak because both content codings share it.
 		entityTag: fmt.Sprintf(`W/"%x"`, digest[:12]),
 	}, nil
@@ -63,7 +54,11 @@ func respondWithCompressedJSON(c *gin.Context, value any) {
 		respondWithError(c, fmt.Errorf("marshal %T: %w", value, err))
 		return
 	}
-	writeNegotiatedBody(c, body, func() []byte { return compressBody(body) })
+	respondWithCompressedBody(c, body)
+}
+
+func respondWithCompressedBody(c *gin.Context, body []byte) {
+	writeNegotiatedBody(c, body, func() []byte { return fastestCompressor.compress(body) })
 }
 
 func writeNegotiatedBody(c *gin.Context, body []byte, getGzipBody func() []byte) {
@@ -73,26 +68,4 @@ func writeNegotiatedBody(c *gin.Context, body []byte, getGzipBody func() []byte)
 		body = getGzipBody()
 	}
 	c.Data(http.StatusOK, jsonContentType, body)
-}
-
-func acceptsGzip(acceptEncoding string) bool {
-	for entry := range strings.SplitSeq(acceptEncoding, ",") {
-		coding, parameter, _ := strings.Cut(entry, ";")
-		if strings.EqualFold(strings.TrimSpace(coding), "gzip") {
-			weight, err := strconv.ParseFloat(strings.TrimPrefix(strings.TrimSpace(parameter), "q="), 64)
-			return err != nil || weight > 0
-		}
-	}
-	return false
-}
-
-func compressBody(body []byte) []byte {
-	writer := gzipWriters.Get().(*gzip.Writer)
-	defer gzipWriters.Put(writer)
-	var compressed bytes.Buffer
-	writer.Reset(&compressed)
-	// Writes to a bytes.Buffer cannot fail.
-	_, _ = writer.Write(body)
-	_ = writer.Close()
-	return compressed.Bytes()
 }

@@ -12,7 +12,7 @@ import (
 
 func recordEncodedResponse(t *testing.T, value any, headerName, headerValue string) *httptest.ResponseRecorder {
 	t.Helper()
-	encoded, err := encodeJSON(value)
+	encoded, err := encodeJSON(value, fastestCompressor)
 	require.NoError(t, err)
 	router := gin.New()
 	router.GET("/", func(c *gin.Context) { respondWithEncodedJSON(c, encoded) })

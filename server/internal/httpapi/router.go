@@ -29,16 +29,16 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 		return nil, fmt.Errorf("set trusted proxies: %w", err)
 	}
 
+	server := &Server{Dependencies: dependencies}
+	server.registerDataAgeMetrics()
 	router.Use(
 		recordRequests(dependencies.Logger, metrics.NewRequests(dependencies.MetricsRegisterer)),
 		recoverPanics(),
-		applyRoutePolicy,
+		server.applyRoutePolicy,
 		validator.validateRequest,
 	)
 	router.NoRoute(func(c *gin.Context) { respondWithError(c, errRouteNotFound) })
 	router.NoMethod(func(c *gin.Context) { respondWithError(c, errMethodNotAllowed) })
-	server := &Server{Dependencies: dependencies}
-	server.registerDataAgeMetrics()
 	RegisterHandlersWithOptions(router, server, GinServerOptions{ErrorHandler: respondWithBindingError})
 	return router, nil
 }

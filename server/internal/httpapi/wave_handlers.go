@@ -3,6 +3,7 @@ package httpapi
 import (
 	"fmt"
 	"net/http"
+	"sync"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -52,14 +53,19 @@ func (s *Server) GetCell(c *gin.Context, params GetCellParams) {
 	c.Data(http.StatusOK, jsonContentType, appendCellJSON(make([]byte, 0, typicalCellJSONSize), cell))
 }
 
+// forecastBuffers spares each request the allocation of a 30 kB body.
+var forecastBuffers = sync.Pool{New: func() any { return new([]byte) }}
+
 func (s *Server) GetForecast(c *gin.Context, params GetForecastParams) {
 	cells, err := s.Model.ReadSeries(params.Lat, params.Lon, s.Now().Truncate(time.Hour))
 	if err != nil {
 		respondWithError(c, err)
 		return
 	}
-	body := appendForecastJSON(make([]byte, 0, len(cells)*typicalCellJSONSize), cells)
-	writeNegotiatedBody(c, body, func() []byte { return compressBody(body) })
+	body := forecastBuffers.Get().(*[]byte)
+	defer forecastBuffers.Put(body)
+	*body = appendForecastJSON((*body)[:0], cells)
+	respondWithCompressedBody(c, *body)
 }
 
 func (s *Server) getRequestedTime(parameter *time.Time) time.Time {

@@ -1,8 +1,6 @@
 package httpapi
 
 import (
-	"bytes"
-	"compress/gzip"
 	"context"
 	"sync"
 	"time"
@@ -32,25 +30,13 @@ func (cache *buoyListCache) get(
 	if err != nil {
 		return nil, err
 	}
-	encoded, err := encodeJSON(list)
+	encoded, err := encodeJSON(list, smallestCompressor)
 	if err != nil {
 		return nil, err
 	}
-	encoded.getGzipBody = sync.OnceValue(func() []byte { return compressToMinimum(encoded.body) })
 	// The list is empty only until the first poll, whose result must not wait for the entry to expire.
 	if len(list.Buoys) > 0 {
 		cache.encoded, cache.loadTime = encoded, now
 	}
 	return encoded, nil
-}
-
-// compressToMinimum is slower than compressBody and its result is smaller, which suits a body that is
-// compressed once a minute and downloaded by every client.
-func compressToMinimum(body []byte) []byte {
-	var compressed bytes.Buffer
-	// Neither a valid level nor a write to a bytes.Buffer can fail.
-	writer, _ := gzip.NewWriterLevel(&compressed, gzip.BestCompression)
-	_, _ = writer.Write(body)
-	_ = writer.Close()
-	return compressed.Bytes()
 }
