@@ -13,11 +13,15 @@ import (
 	"offing/server/internal/worker"
 )
 
+// decodeParallelism leaves cores to the bundler and the editor while the forecast loads.
+const decodeParallelism = 2
+
 // startWorker runs the production worker on the current grid directory, until stopWorker.
 func (s *server) startWorker(ctx context.Context) error {
 	settings := s.settings.worker
 	settings.GridDirectory = s.getGridDirectory()
-	service, err := worker.Open(context.WithoutCancel(ctx), settings, worker.Options{Logger: s.logger, Now: s.clock.now})
+	options := worker.Options{Logger: s.logger, Now: s.clock.now, DecodeParallelism: decodeParallelism}
+	service, err := worker.Open(context.WithoutCancel(ctx), settings, options)
 	if err != nil {
 		return err
 	}
@@ -46,7 +50,7 @@ func (s *server) stopWorker() {
 // catchUp starts the worker, and returns once the buoys, the reports and the current model step match the clock.
 func (s *server) catchUp(ctx context.Context) error {
 	buoys := buoy.NewStore(s.pool, s.clock.now)
-	if err := buoy.NewPoller(ndbc.NewClient(s.stub.URL), buoys, s.logger).Poll(ctx); err != nil {
+	if err := buoy.NewPoller(ndbc.NewClient(s.stub.URL, s.logger), buoys, s.logger).Poll(ctx); err != nil {
 		return err
 	}
 	if err := report.DeleteExpired(ctx, s.pool, s.clock.now()); err != nil {

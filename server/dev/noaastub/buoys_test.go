@@ -1,6 +1,7 @@
 package noaastub
 
 import (
+	"log/slog"
 	"slices"
 	"testing"
 	"time"
@@ -11,9 +12,14 @@ import (
 	"offing/server/internal/ndbc"
 )
 
+func newNDBCClient(t *testing.T, source Source, now time.Time) *ndbc.Client {
+	t.Helper()
+	return ndbc.NewClient(startStub(t, source, now), slog.New(slog.NewTextHandler(t.Output(), nil)))
+}
+
 func fetchHistory(t *testing.T, source Source, now time.Time, stationID string, series ndbc.Series) []ndbc.Row {
 	t.Helper()
-	rows, err := ndbc.NewClient(startStub(t, source, now)).FetchHistory(t.Context(), stationID, series)
+	rows, err := newNDBCClient(t, source, now).FetchHistory(t.Context(), stationID, series)
 	require.NoError(t, err)
 	require.NotEmpty(t, rows)
 	return rows
@@ -25,7 +31,7 @@ func fetchSimulatedWeather(t *testing.T, stationID string) []ndbc.Row {
 }
 
 func TestStationListHasOverFortyBuoys(t *testing.T) {
-	stations, err := ndbc.NewClient(startStub(t, getTestSimulation(t), testNow)).FetchStationList(t.Context())
+	stations, err := newNDBCClient(t, getTestSimulation(t), testNow).FetchStationList(t.Context())
 
 	require.NoError(t, err)
 	assert.Greater(t, len(stations), 40)
@@ -44,14 +50,14 @@ func TestEveryBuoyMeasuresTheSimulatedSea(t *testing.T) {
 }
 
 func TestLatestRowEqualsTheNewestRowOfTheStationFile(t *testing.T) {
-	latestRows, err := ndbc.NewClient(startStub(t, getTestSimulation(t), testNow)).FetchLatestRows(t.Context())
+	latestRows, err := newNDBCClient(t, getTestSimulation(t), testNow).FetchLatestRows(t.Context())
 
 	require.NoError(t, err)
 	assert.Contains(t, latestRows, ndbc.LatestRow{StationID: "46026", Lat: 37.75, Lon: -122.838, Row: fetchSimulatedWeather(t, "46026")[0]})
 }
 
 func TestRangedReadReturnsOnlyTheNewestRows(t *testing.T) {
-	rows, err := ndbc.NewClient(startStub(t, getTestSimulation(t), testNow)).FetchRecentRows(t.Context(), "46026", ndbc.WeatherSeries)
+	rows, err := newNDBCClient(t, getTestSimulation(t), testNow).FetchRecentRows(t.Context(), "46026", ndbc.WeatherSeries)
 
 	require.NoError(t, err)
 	require.Less(t, len(rows), 30)
@@ -102,6 +108,6 @@ func TestOneBuoyHasAGapInItsHistory(t *testing.T) {
 }
 
 func TestAbsentFileIsNotFound(t *testing.T) {
-	_, err := ndbc.NewClient(startStub(t, getTestSimulation(t), testNow)).FetchHistory(t.Context(), "46206", ndbc.SplitSeries)
+	_, err := newNDBCClient(t, getTestSimulation(t), testNow).FetchHistory(t.Context(), "46206", ndbc.SplitSeries)
 	assert.ErrorIs(t, err, ndbc.ErrNotFound)
 }

@@ -61,7 +61,7 @@ func TestReplayedStationContinuesPastItsCapture(t *testing.T) {
 func TestReplayedLatestObservationsKeepEveryStation(t *testing.T) {
 	replay, _ := newTestReplay(t)
 
-	rows, err := ndbc.NewClient(startStub(t, replay, testNow)).FetchLatestRows(t.Context())
+	rows, err := newNDBCClient(t, replay, testNow).FetchLatestRows(t.Context())
 
 	require.NoError(t, err)
 	require.Len(t, rows, 837)

@@ -8,8 +8,6 @@ import (
 	"math"
 )
 
-//go:generate go run ./genmask ../../internal/coastline/coastlinedata/land_cells.pgcopy.gz landmask.png
-
 // landMaskPNG is white where the model has water. It derives from OpenStreetMap's coastline (ODbL).
 //
 //go:embed landmask.png

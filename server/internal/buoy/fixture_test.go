@@ -96,7 +96,8 @@ func newPollerFixture(t *testing.T, stations ...mockStation) *pollerFixture {
 }
 
 func (fixture *pollerFixture) newPoller() *Poller {
-	return NewPoller(ndbc.NewClient(fixture.mock.url), fixture.Store, slog.New(slog.DiscardHandler))
+	logger := slog.New(slog.DiscardHandler)
+	return NewPoller(ndbc.NewClient(fixture.mock.url, logger), fixture.Store, logger)
 }
 
 func (fixture *pollerFixture) pollAfter(duration time.Duration) {

@@ -94,7 +94,7 @@ func (poller *Poller) pollObservations(ctx context.Context) error {
 				return err
 			}
 			if err != nil {
-				poller.logger.WarnContext(ctx, "station sync failed", "station_id", progress.stationID, "error", err)
+				poller.logger.WarnContext(ctx, "station sync failed", "stationId", progress.stationID, "error", err)
 			}
 			return nil
 		})

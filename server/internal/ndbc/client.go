@@ -46,17 +46,18 @@ var (
 type Client struct {
 	baseURL    string
 	httpClient *http.Client
+	logger     *slog.Logger
 }
 
-// NewClient returns a client for the server at baseURL.
-func NewClient(baseURL string) *Client {
+// NewClient returns a client for the server at baseURL. logger receives a warning for malformed lines.
+func NewClient(baseURL string, logger *slog.Logger) *Client {
 	transport := &http.Transport{
 		Proxy:               http.ProxyFromEnvironment,
 		MaxConnsPerHost:     MaxConnections,
 		MaxIdleConnsPerHost: MaxConnections,
 		IdleConnTimeout:     time.Minute,
 	}
-	return &Client{strings.TrimSuffix(baseURL, "/"), &http.Client{Transport: transport, Timeout: requestTimeout}}
+	return &Client{strings.TrimSuffix(baseURL, "/"), &http.Client{Transport: transport, Timeout: requestTimeout}, logger}
 }
 
 // FetchStationList returns every listed station.
@@ -113,7 +114,7 @@ func fetchTable[T any](
 		return nil, fmt.Errorf("parse %s: %w", path, err)
 	}
 	if table.SkippedLineCount > 0 {
-		slog.WarnContext(ctx, "skipped malformed NDBC lines", "path", path, "line_count", table.SkippedLineCount)
+		client.logger.WarnContext(ctx, "skipped malformed NDBC lines", "path", path, "lineCount", table.SkippedLineCount)
 	}
 	return table.Rows, nil
 }

@@ -13,10 +13,11 @@ import (
 
 func (w *Worker) buildJobs() ([]*job, error) {
 	ingester, err := waveingest.New(waveingest.Options{
-		GridDirectory: w.settings.GridDirectory,
-		HorizonHours:  w.settings.ForecastHorizonHours,
-		Now:           w.options.Now,
-		Logger:        w.options.Logger,
+		GridDirectory:     w.settings.GridDirectory,
+		HorizonHours:      w.settings.ForecastHorizonHours,
+		DecodeParallelism: w.options.DecodeParallelism,
+		Now:               w.options.Now,
+		Logger:            w.options.Logger,
 		NOMADS: nomads.Options{
 			BaseURL:                w.settings.NOMADSBaseURL,
 			WavePathTemplate:       w.settings.NOMADSWavePathTemplate,
@@ -29,7 +30,7 @@ func (w *Worker) buildJobs() ([]*job, error) {
 		return nil, err
 	}
 	buoys := buoy.NewStore(w.storage.Pool, w.options.Now)
-	poller := buoy.NewPoller(ndbc.NewClient(w.settings.NDBCBaseURL), buoys, w.options.Logger)
+	poller := buoy.NewPoller(ndbc.NewClient(w.settings.NDBCBaseURL, w.options.Logger), buoys, w.options.Logger)
 
 	estimatesJob := &job{
 		name:     "buoy-estimates",

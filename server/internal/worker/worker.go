@@ -19,6 +19,8 @@ type Options struct {
 	Logger *slog.Logger
 	// Now decides which data is current. Schedules and timeouts follow the system clock.
 	Now func() time.Time
+	// DecodeParallelism is the number of cores that decode a model step. Zero selects all, up to 4.
+	DecodeParallelism int
 }
 
 // Worker owns the jobs and their resources.
@@ -54,13 +56,6 @@ func (w *Worker) Run(ctx context.Context) error {
 	group.Go(func() error { return metrics.Serve(ctx, w.settings.MetricsListenAddress, w.registry, w.options.Logger) })
 	w.scheduler.run(ctx)
 	return group.Wait()
-}
-
-// TriggerJobs makes every job run now, or again as soon as its current run ends. It does not wait.
-func (w *Worker) TriggerJobs() {
-	for _, job := range w.scheduler.jobs {
-		job.trigger()
-	}
 }
 
 // Close releases the resources after Run has returned.
