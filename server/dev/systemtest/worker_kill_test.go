@@ -39,10 +39,9 @@ func killWorkerAfterResponse(system *deployment, source *upstream, responseCount
 
 func TestWorkerKilledDuringModelIngestsDamagesNothing(t *testing.T) {
 	t.Parallel()
+	// A step takes its wave file, the atmosphere index, the gust and four weather fields.
+	const requestsPerIngest = (horizonHours + 1) * 7
 	system := newDeployment(t)
-	storeOlderCycle(t, system)
-	system.completeJob("model")
-	requestsPerIngest := system.nomads.requestCount.Load()
 
 	random := rand.New(rand.NewPCG(1, 1))
 	mixedCycleCount := 0
