@@ -3,7 +3,7 @@ import { type Coordinates, getBearing, type Ranked } from '@/geo/coordinates';
 import type { Coastline } from './coastline';
 import type { Place, PlaceIndex } from './placeIndex';
 
-const MAX_PLACE_DISTANCE_METERS = 25_000;
+export const MAX_PLACE_DISTANCE_METERS = 25_000;
 
 /** `bearing` points from the place to the spot, as in "12 km SW of Santa Cruz". */
 export type SpotName =

@@ -1,5 +1,5 @@
 export const spot = {
-  title: { off: 'Off {{name}}', near: 'Near {{name}}', unnamed: 'Spot' },
+  title: { off: 'Off {{name}}', near: 'Near {{name}}', land: 'On land', unnamed: 'Spot' },
   land: {
     title: 'No wave data on land',
     message: 'Tap the water to see its waves, wind and tide.',

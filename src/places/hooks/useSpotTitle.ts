@@ -5,11 +5,11 @@ import type { Coordinates } from '@/geo/coordinates';
 import { useServices } from '@/platform/services';
 
 import { getGeography } from '../geography';
-import { findSpotName } from '../spotName';
+import { findSpotName, MAX_PLACE_DISTANCE_METERS } from '../spotName';
 
 /**
  * Returns `name` when it is given, else "Off Santa Cruz" near a town ("Near Santa Cruz" on land),
- * else the sea's name. Null while the bundled data loads.
+ * else the sea's name, else a generic title. Null while the bundled data loads.
  */
 export function useSpotTitle(point: Coordinates, name?: string): string | null {
   const { t } = useTranslation();
@@ -28,5 +28,8 @@ export function useSpotTitle(point: Coordinates, name?: string): string | null {
   if (!data) return isError ? t('spot.title.unnamed') : null;
   const { spotName, isLand } = data;
   if (spotName.kind === 'sea') return spotName.name;
+  if (spotName.distanceMeters > MAX_PLACE_DISTANCE_METERS) {
+    return t(isLand ? 'spot.title.land' : 'spot.title.unnamed');
+  }
   return t(isLand ? 'spot.title.near' : 'spot.title.off', { name: spotName.name });
 }
