@@ -1,5 +1,8 @@
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import {
+  experimental_createQueryPersister,
+  PERSISTER_KEY_PREFIX,
+} from '@tanstack/query-persist-client-core';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { memoizePerServices } from '@/platform/services';
 import { createBoundedCache } from '@/storage/boundedCache';
@@ -13,15 +16,28 @@ const MAX_RESPONSE_CACHE_BYTES = 12_000_000;
 /** The `meta` of a query whose last data must be available offline after a restart. */
 export const PERSISTED_QUERY_META = { isPersisted: true } as const;
 
+/** The queries of the map and of saved spots always have an observer, so browsing evicts neither. */
+function listObservedKeys(queryCache: QueryCache): string[] {
+  return queryCache
+    .findAll({ predicate: (query) => query.getObserversCount() > 0 })
+    .map((query) => `${PERSISTER_KEY_PREFIX}-${query.queryHash}`);
+}
+
 export const getQueryClient = memoizePerServices((services) => {
+  const queryCache = new QueryCache();
   const { persisterFn } = experimental_createQueryPersister({
-    storage: createBoundedCache(services.openCacheDirectory('responses'), MAX_RESPONSE_CACHE_BYTES),
+    storage: createBoundedCache(
+      services.openCacheDirectory('responses'),
+      MAX_RESPONSE_CACHE_BYTES,
+      () => listObservedKeys(queryCache),
+    ),
     buster: RESPONSE_FORMAT_VERSION,
     maxAge: Infinity,
     filters: { predicate: (query) => query.meta?.isPersisted === true },
   });
 
   return new QueryClient({
+    queryCache,
     defaultOptions: {
       queries: {
         persister: persisterFn,

@@ -1,6 +1,6 @@
 import type { FileDirectory, FileEntry } from '@/platform/files';
 
-export interface BoundedCache {
+interface BoundedCache {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, text: string): Promise<void>;
   removeItem(key: string): Promise<void>;
@@ -11,13 +11,21 @@ function toFileName(key: string): string {
   return key.replace(/[^A-Za-z0-9.-]+/g, '_');
 }
 
-/** Stores text in files and evicts the least recently used ones above `maxByteCount`. */
-export function createBoundedCache(directory: FileDirectory, maxByteCount: number): BoundedCache {
+/**
+ * Stores text in files and evicts the least recently used ones above `maxByteCount`.
+ * The files of `listPinnedKeys` are never evicted and do not count toward that bound.
+ */
+export function createBoundedCache(
+  directory: FileDirectory,
+  maxByteCount: number,
+  listPinnedKeys: () => string[] = () => [],
+): BoundedCache {
   const readTimes = new Map<string, number>();
   const getUseTime = (file: FileEntry) => Math.max(file.modifiedAt, readTimes.get(file.name) ?? 0);
 
   async function evictFiles(): Promise<void> {
-    const files = await directory.list();
+    const pinnedNames = new Set(listPinnedKeys().map(toFileName));
+    const files = (await directory.list()).filter((file) => !pinnedNames.has(file.name));
     files.sort((first, second) => getUseTime(second) - getUseTime(first));
     let byteCount = 0;
     for (const file of files) {

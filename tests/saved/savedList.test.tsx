@@ -189,6 +189,20 @@ describe('background refresh', () => {
     expect(screen.getByText('Offline – showing data from 14:04')).toBeOnTheScreen();
   });
 
+  test('a full response cache does not evict the forecast of a saved spot', async () => {
+    const phone = createPhone();
+    await storeSubjects([CANYON]);
+    await launchAndDrawWaves(phone);
+    await phone.directories.get('responses')!.writeText('browsed', 'x'.repeat(12_000_000));
+    // The refresh of the buoy list is the write that starts an eviction.
+    await advanceTime(11 * 60_000);
+
+    phone.setOnline(false);
+    await launchApp(phone, '/search');
+
+    expect(await screen.findByRole('button', { name: /^Canyon, 1.8 meters/ })).toBeOnTheScreen();
+  });
+
   test('a forecast that has run out is not shown as current', async () => {
     const phone = createPhone();
     await storeSubjects([CANYON]);

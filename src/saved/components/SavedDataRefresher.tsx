@@ -8,20 +8,23 @@ import { useServices } from '@/platform/services';
 import { useForecastQueries } from '../hooks/useForecastQueries';
 import { useSavedSubjects } from '../savedStore';
 
-/** An observed query is refreshed on launch, foreground and reconnect, and written to its file. */
-function SavedDataObserver() {
+/**
+ * Keeps saved spots and buoys available offline: an observed query is refreshed on launch, foreground
+ * and reconnect, and its file is never evicted. Requests wait until the map has drawn its waves.
+ */
+export function SavedDataRefresher() {
   const services = useServices();
   const subjects = useSavedSubjects();
-  useForecastQueries(subjects);
+  const { hasDrawnWaves } = useSnapshot(mapStore);
+  useForecastQueries(subjects, hasDrawnWaves);
   useQueries({
     queries: subjects
       .filter((subject) => subject.kind === 'buoy')
-      .map(({ id }) => ({ ...getBuoyHistoryQuery(services, id), refetchInterval: false as const })),
+      .map(({ id }) => ({
+        ...getBuoyHistoryQuery(services, id),
+        enabled: hasDrawnWaves,
+        refetchInterval: false as const,
+      })),
   });
   return null;
-}
-
-/** Keeps saved spots and buoys available offline. It starts after the map has drawn its waves. */
-export function SavedDataRefresher() {
-  return useSnapshot(mapStore).hasDrawnWaves && <SavedDataObserver />;
 }
