@@ -11,5 +11,9 @@ export function getZonedHour(time: number, timeZone: string, hour: number, dayOf
 
 /** How far clocks in `timeZone` are ahead of the phone's; negative when they are behind. */
 export function getHoursAheadOfPhone(time: number, timeZone: string): number {
-  return differenceInMinutes(toZonedTime(time, timeZone), time, { roundingMethod: 'round' }) / 60;
+  const zonedDate = toZonedTime(time, timeZone);
+  // The phone's own clock change can lie between the two dates.
+  const clockChangeMinutes = new Date(time).getTimezoneOffset() - zonedDate.getTimezoneOffset();
+  const elapsedMinutes = differenceInMinutes(zonedDate, time, { roundingMethod: 'round' });
+  return (elapsedMinutes + clockChangeMinutes) / 60;
 }

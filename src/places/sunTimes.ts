@@ -1,10 +1,11 @@
 import { addHours, addMinutes, max, min } from 'date-fns';
+import { toZonedTime } from 'date-fns-tz';
 import { getTimes } from 'suncalc';
 
 import { type Coordinates, wrapLongitude } from '@/geo/coordinates';
 
 /** An event is null when it does not happen that day, as at high latitudes. */
-export interface SunTimes {
+interface SunTimes {
   /** Civil dawn, when the sun is 6 degrees below the horizon. */
   firstLight: Date | null;
   sunrise: Date | null;
@@ -13,7 +14,7 @@ export interface SunTimes {
   polar: 'day' | 'night' | null;
 }
 
-export interface TimeInterval {
+interface TimeInterval {
   start: Date;
   end: Date;
 }
@@ -23,10 +24,7 @@ const HALF_SOLAR_DAY_MINUTES = 12 * 60 + 1;
 
 /** Returns the sun times of the calendar day that contains `time` in `timeZone`. */
 export function getSunTimes(point: Coordinates, time: Date, timeZone: string): SunTimes {
-  const localHour = parseInt(
-    new Intl.DateTimeFormat('en-GB', { timeZone, hour: 'numeric', hourCycle: 'h23' }).format(time),
-    10,
-  );
+  const localHour = toZonedTime(time, timeZone).getHours();
   // Solar and calendar days differ around midnight, and agree at noon.
   const { dawn, sunrise, sunset, alwaysUp, alwaysDown } = getSolarDay(
     point,
