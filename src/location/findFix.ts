@@ -1,13 +1,12 @@
 import type { LocationAccuracy, LocationFix, LocationProvider } from '@/platform/location';
 
-const DEFAULT_TIMEOUT_MS = 15_000;
+const FIX_TIMEOUT_MS = 15_000;
 
 export type LocationFailure = 'denied' | 'servicesOff' | 'timeout';
 export type FixResult = { status: 'found'; fix: LocationFix } | { status: LocationFailure };
 
 interface FixOptions {
   accuracy?: LocationAccuracy;
-  timeoutMs?: number;
   /** Called with each fix; the search ends at the first one for which it returns true. */
   acceptFix?: (fix: LocationFix) => boolean;
   signal?: AbortSignal;
@@ -16,15 +15,17 @@ interface FixOptions {
 /** Resolves to the first accepted fix, or to null on timeout or abort. Requires permission. */
 export async function waitForFix(
   provider: LocationProvider,
-  { accuracy = 'balanced', timeoutMs = DEFAULT_TIMEOUT_MS, acceptFix, signal }: FixOptions = {},
+  { accuracy = 'balanced', acceptFix, signal }: FixOptions = {},
 ): Promise<LocationFix | null> {
+  // The caller can close while the permission prompt is open.
+  if (signal?.aborted) return null;
   let resolveFix: (fix: LocationFix | null) => void;
   const result = new Promise<LocationFix | null>((resolve) => (resolveFix = resolve));
   signal?.addEventListener('abort', () => resolveFix(null));
   const stopWatching = await provider.watchFixes(accuracy, (fix) => {
     if (!acceptFix || acceptFix(fix)) resolveFix(fix);
   });
-  const timer = setTimeout(() => resolveFix(null), timeoutMs);
+  const timer = setTimeout(() => resolveFix(null), FIX_TIMEOUT_MS);
   try {
     return await result;
   } finally {

@@ -8,7 +8,7 @@ async function findGrantedFix(provider: LocationProvider, signal: AbortSignal) {
   const permission = await provider.getPermission();
   const isGranted = permission === 'precise' || permission === 'approximate';
   // With the services off, Android would ask the user to turn them on.
-  if (!isGranted || !(await provider.areServicesEnabled()) || signal.aborted) return null;
+  if (!isGranted || !(await provider.areServicesEnabled())) return null;
   return waitForFix(provider, { signal });
 }
 
