@@ -9,6 +9,8 @@ const MAX_BUOY_COUNT = 6;
 const MAX_PLACE_COUNT = 12;
 /** Fewer towns are listed when buoys match too, so that the buoys below them are in reach. */
 const MAX_PLACE_COUNT_ABOVE_BUOYS = 6;
+/** The first keystroke mounts every row at once, and its results are the least specific. */
+const MAX_GROUP_SIZE_FOR_ONE_CHARACTER = 3;
 
 export interface SearchSources {
   findSaved: (query: string) => Subject[];
@@ -29,15 +31,17 @@ export type Destination =
   Subject | { kind: 'town'; place: Place } | { kind: 'coordinates'; point: Coordinates };
 
 export function findResults(sources: SearchSources, query: string): SearchResults {
-  const saved = sources.findSaved(query).slice(0, MAX_SAVED_COUNT);
+  const getLimit = (maxCount: number) =>
+    query.length === 1 ? MAX_GROUP_SIZE_FOR_ONE_CHARACTER : maxCount;
+  const saved = sources.findSaved(query).slice(0, getLimit(MAX_SAVED_COUNT));
   const isListedAsSaved = (buoy: Buoy) =>
     saved.some((subject) => subject.kind === 'buoy' && subject.id === buoy.id);
   const buoys = sources
     .findBuoys(query)
     .filter((buoy) => !isListedAsSaved(buoy))
-    .slice(0, MAX_BUOY_COUNT);
+    .slice(0, getLimit(MAX_BUOY_COUNT));
   const placeCount = buoys.length > 0 ? MAX_PLACE_COUNT_ABOVE_BUOYS : MAX_PLACE_COUNT;
-  const places = sources.findPlaces(query).slice(0, placeCount);
+  const places = sources.findPlaces(query).slice(0, getLimit(placeCount));
   return { coordinates: parseCoordinates(query), saved, places, buoys };
 }
 

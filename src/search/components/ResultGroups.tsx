@@ -20,6 +20,7 @@ function formatRegion({ region, country }: Place): string {
   return region === '' || region === country ? country : `${region}, ${country}`;
 }
 
+/** Rows are keyed by position, so that a keystroke updates them instead of remounting them. */
 export function ResultGroups({ results, onOpen }: ResultGroupsProps) {
   const { t } = useTranslation();
   const { formatCoordinates } = useFormatter();
@@ -48,7 +49,6 @@ export function ResultGroups({ results, onOpen }: ResultGroupsProps) {
         <Section title={t('search.groups.places')}>
           <ListGroup>
             {places.map((place, index) => (
-              // Keyed by position, so that a keystroke updates the rows instead of remounting them.
               <ListRow
                 key={index}
                 leading={<IconBadge icon="place" />}
@@ -63,11 +63,11 @@ export function ResultGroups({ results, onOpen }: ResultGroupsProps) {
       {buoys.length > 0 && (
         <Section title={t('search.groups.buoys')}>
           <ListGroup>
-            {buoys.map((buoy) => {
+            {buoys.map((buoy, index) => {
               const station = t('buoys.station', { id: buoy.id });
               return (
                 <BuoyRow
-                  key={buoy.id}
+                  key={index}
                   buoy={buoy}
                   detail={{ text: station, spoken: station }}
                   onPress={() => onOpen(toBuoyDestination(buoy))}
