@@ -9,8 +9,7 @@ import { useServices } from '@/platform/services';
 import { useMapSample } from '@/spot/hooks/useMapSample';
 import { IconBadge } from '@/ui/IconBadge';
 import { ListRow } from '@/ui/ListRow';
-import { Skeleton } from '@/ui/Skeleton';
-import { HeightBadge } from '@/waves/components/HeightBadge';
+import { HeightBadge, HeightBadgeSkeleton } from '@/waves/components/HeightBadge';
 import { useOpenWaterLabel } from '@/waves/hooks/useOpenWaterLabel';
 import { getCellQuery } from '@/waves/pointQueries';
 
@@ -47,13 +46,7 @@ export function WaterRow({ water, distanceMeters }: { water: Water; distanceMete
       label={[name, spokenHeight, openWaterLabel?.spoken, describeWaves('spoken'), distance.spoken]
         .filter(Boolean)
         .join(', ')}
-      trailing={
-        isPending ? (
-          <Skeleton width={62} height={30} radius={10} />
-        ) : (
-          <HeightBadge meters={heightMeters} />
-        )
-      }
+      trailing={isPending ? <HeightBadgeSkeleton /> : <HeightBadge meters={heightMeters} />}
       onPress={() => openNearby(water, getSpotHref(water, name))}
     />
   );

@@ -6,11 +6,10 @@ import { useBuoys } from '@/buoys/hooks/useBuoys';
 import { useFormatter } from '@/format/useFormatter';
 import { useNow } from '@/format/useNow';
 import { Badge } from '@/ui/Badge';
-import { HeightBadge } from '@/waves/components/HeightBadge';
+import { HeightBadge, HeightBadgeSkeleton } from '@/waves/components/HeightBadge';
 
 import { useForecastSummary } from '../hooks/useForecastSummary';
 import type { BuoySubject } from '../subject';
-import { BadgeSkeleton } from './BadgeSkeleton';
 import { ConditionsRow, type SubjectRowProps } from './ConditionsRow';
 
 /** The badge is the buoy's own reading, and the sparkline is the model's forecast at the buoy. */
@@ -47,7 +46,7 @@ export function BuoySubjectRow(props: SubjectRowProps<BuoySubject>) {
 
   if (!buoy) {
     const text = isPending ? station : `${station} · ${t('saved.noReading')}`;
-    const badge = isPending ? <BadgeSkeleton /> : <HeightBadge meters={null} />;
+    const badge = isPending ? <HeightBadgeSkeleton /> : <HeightBadge meters={null} />;
     return <ConditionsRow {...props} lines={[{ text, spoken: text }]} badge={badge} />;
   }
   if (props.isSaved) return <SavedBuoyRow {...props} buoy={buoy} />;

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/format/useFormatter';
-import { HeightBadge } from '@/waves/components/HeightBadge';
+import { HeightBadge, HeightBadgeSkeleton } from '@/waves/components/HeightBadge';
 import { useOpenWaterLabel } from '@/waves/hooks/useOpenWaterLabel';
 
 import { useForecastSummary } from '../hooks/useForecastSummary';
 import type { SpotSubject } from '../subject';
-import { BadgeSkeleton } from './BadgeSkeleton';
 import { ConditionsRow, type SubjectRowProps } from './ConditionsRow';
 
 export function SpotSubjectRow(props: SubjectRowProps<SpotSubject>) {
@@ -17,7 +16,8 @@ export function SpotSubjectRow(props: SubjectRowProps<SpotSubject>) {
 
   if (forecast.status !== 'ready') {
     const text = t(`saved.forecast.${forecast.status}`);
-    const badge = forecast.status === 'loading' ? <BadgeSkeleton /> : <HeightBadge meters={null} />;
+    const badge =
+      forecast.status === 'loading' ? <HeightBadgeSkeleton /> : <HeightBadge meters={null} />;
     return <ConditionsRow {...props} lines={[{ text, spoken: text }]} badge={badge} />;
   }
 

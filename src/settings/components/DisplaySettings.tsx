@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/ui/haptics';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { palettes } from '@/ui/palette';
 import { Section } from '@/ui/Section';
-import { usePalette } from '@/ui/theme';
+import { SwitchIndicator } from '@/ui/SwitchIndicator';
 
 import { updateSettings, useSettings } from '../settingsStore';
 import { ChoiceRow } from './ChoiceRow';
@@ -15,7 +13,6 @@ const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export function DisplaySettings() {
   const { t } = useTranslation();
-  const { accent } = usePalette();
   const { appearance, windLayer } = useSettings();
 
   function toggleWindLayer() {
@@ -40,21 +37,10 @@ export function DisplaySettings() {
           aria-checked={windLayer}
           title={t('settings.windLayer.title')}
           subtitle={t('settings.windLayer.description')}
-          trailing={
-            // The whole row is the control, so the Switch only shows its state.
-            <View aria-hidden style={styles.indicator}>
-              <Switch
-                value={windLayer}
-                trackColor={{ true: accent }}
-                thumbColor={palettes.light.card}
-              />
-            </View>
-          }
+          trailing={<SwitchIndicator isOn={windLayer} />}
           onPress={toggleWindLayer}
         />
       </ListGroup>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/format/useFormatter';
+import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { usePalette } from '@/ui/theme';
 
 import { getHeightColor, getTextColorOnHeight } from '../heightScale';
+
+const MIN_WIDTH = 62;
+const RADIUS = 10;
 
 /** A wave height on its colour from the scale. */
 export function HeightBadge({ meters }: { meters: number | null }) {
@@ -21,11 +25,15 @@ export function HeightBadge({ meters }: { meters: number | null }) {
   );
 }
 
+export function HeightBadgeSkeleton() {
+  return <Skeleton width={MIN_WIDTH} height={30} radius={RADIUS} />;
+}
+
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 62,
+    minWidth: MIN_WIDTH,
     alignItems: 'center',
-    borderRadius: 10,
+    borderRadius: RADIUS,
     paddingHorizontal: 8,
     paddingVertical: 5,
   },

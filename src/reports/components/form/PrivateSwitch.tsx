@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/ui/Card';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { Icon } from '@/ui/Icon';
+import { SwitchIndicator } from '@/ui/SwitchIndicator';
 import { Text } from '@/ui/Text';
-import { usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 interface PrivateSwitchProps {
@@ -13,10 +13,8 @@ interface PrivateSwitchProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control, because a switch alone is under 44 points high. */
 export function PrivateSwitch({ value, onChange }: PrivateSwitchProps) {
   const { t } = useTranslation();
-  const { accent } = usePalette();
   return (
     <Touchable
       role="switch"
@@ -30,9 +28,7 @@ export function PrivateSwitch({ value, onChange }: PrivateSwitchProps) {
       <Card style={styles.card}>
         <Icon name="lock" size={20} color="secondaryText" />
         <Text style={styles.label}>{t('reports.form.private')}</Text>
-        <View aria-hidden style={styles.indicator}>
-          <Switch value={value} trackColor={{ true: accent }} />
-        </View>
+        <SwitchIndicator isOn={value} />
       </Card>
     </Touchable>
   );
@@ -41,5 +37,4 @@ export function PrivateSwitch({ value, onChange }: PrivateSwitchProps) {
 const styles = StyleSheet.create({
   card: { minHeight: 52, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 10 },
   label: { flex: 1 },
-  indicator: { pointerEvents: 'none' },
 });
