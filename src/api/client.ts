@@ -1,7 +1,7 @@
 import createClient from 'openapi-fetch';
 
 import { roundCoordinates, type Coordinates } from '@/geo/coordinates';
-import { memoizePerServices, useServices, type Services } from '@/platform/services';
+import { memoizePerServices, type Services } from '@/platform/services';
 
 import { ApiError } from './errors';
 import type { paths } from './schema.generated';
@@ -20,12 +20,6 @@ export const getApiClient = memoizePerServices((services) =>
     fetch: (request) => fetchWithTimeout(services, request),
   }),
 );
-
-export type ApiClient = ReturnType<typeof getApiClient>;
-
-export function useApiClient(): ApiClient {
-  return getApiClient(useServices());
-}
 
 /** Resolves to the body of a successful call and rejects with an ApiError otherwise. */
 export async function unwrapResponse<Data>(

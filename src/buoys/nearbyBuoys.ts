@@ -21,7 +21,7 @@ export function findNearestBuoy(
   return candidates.find(({ item }) => !item.isStale) ?? candidates[0];
 }
 
-export interface LocalReading {
+interface LocalReading {
   buoy: Buoy;
   distanceMeters: number;
   value: number;

@@ -1,14 +1,12 @@
-import { type Coordinates, getBearing, type Ranked } from '@/geo/coordinates';
+import type { Coordinates, Ranked } from '@/geo/coordinates';
 
 import type { Coastline } from './coastline';
 import type { Place, PlaceIndex } from './placeIndex';
 
 export const MAX_PLACE_DISTANCE_METERS = 25_000;
 
-/** `bearing` points from the place to the spot, as in "12 km SW of Santa Cruz". */
-export type SpotName =
-  | { kind: 'place'; name: string; distanceMeters: number; bearing: number }
-  | { kind: 'sea'; name: string };
+type SpotName =
+  { kind: 'place'; name: string; distanceMeters: number } | { kind: 'sea'; name: string };
 
 /**
  * Names a point after a place within 25 km, else after its sea. Inland and on unnamed lakes, it
@@ -20,12 +18,12 @@ export async function findSpotName(
   point: Coordinates,
 ): Promise<SpotName> {
   const [nearbyPlace] = await placeIndex.findWithin(point, MAX_PLACE_DISTANCE_METERS);
-  if (nearbyPlace) return toPlaceName(nearbyPlace, point);
+  if (nearbyPlace) return toPlaceName(nearbyPlace);
   const seaName = await coastline.findSeaName(point);
   if (seaName) return { kind: 'sea', name: seaName };
-  return toPlaceName(await placeIndex.findNearest(point), point);
+  return toPlaceName(await placeIndex.findNearest(point));
 }
 
-function toPlaceName({ item, distanceMeters }: Ranked<Place>, point: Coordinates): SpotName {
-  return { kind: 'place', name: item.name, distanceMeters, bearing: getBearing(item, point) };
+function toPlaceName({ item, distanceMeters }: Ranked<Place>): SpotName {
+  return { kind: 'place', name: item.name, distanceMeters };
 }

@@ -15,7 +15,7 @@ interface PersistedStoreOptions<State> {
   migrations?: ((state: StoredState) => StoredState)[];
 }
 
-export interface PersistedStore<State> {
+interface PersistedStore<State> {
   state: State;
   /** Reads the stored state; every later change is written back. */
   load(): Promise<void>;

@@ -22,7 +22,7 @@ export interface TideStation extends Coordinates {
   offsets?: ExtremeOffsets;
 }
 
-export interface TideStations {
+interface TideStations {
   /** Null when no station lies within 50 km. */
   findNearest(point: Coordinates): Promise<Ranked<TideStation> | null>;
 }

@@ -4,7 +4,7 @@ import type { Palette } from './palette';
 import { usePalette } from './theme';
 
 /** An arrowhead that points up, centred on the origin of a 24-unit box. */
-export const ARROW_PATH = 'M0 -9.5 L7 8.5 L0 4.5 L-7 8.5 Z';
+const ARROW_PATH = 'M0 -9.5 L7 8.5 L0 4.5 L-7 8.5 Z';
 
 interface DirectionArrowProps {
   /** Where the waves or wind come from; the arrow points where they travel. */

@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { createThemedStyles, TOUCH_TARGET_SIZE } from './theme';
 import { Touchable } from './Touchable';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   title: string;
   /** What a screen reader says, when the title is an abbreviation. */

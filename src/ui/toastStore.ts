@@ -3,7 +3,7 @@ import { proxy } from 'valtio';
 
 import type { IconName } from './icons';
 
-export interface Toast {
+interface Toast {
   icon: IconName;
   text: string;
   action?: { label: string; onPress: () => void };

@@ -12,7 +12,7 @@ export function createRow(time: string, values: Partial<BuoyObservation> = {}): 
   return createObservation({ time: toTimestamp(time), ...values });
 }
 
-export function createEstimate(time: string, hs: number): ModelEstimate {
+function createEstimate(time: string, hs: number): ModelEstimate {
   return { time: toTimestamp(time), hs, tp: 9, windSpeed: 5 };
 }
 

@@ -5,7 +5,7 @@ import { Section } from '@/ui/Section';
 
 import { LinkRow } from './LinkRow';
 
-export interface ExternalLink {
+interface ExternalLink {
   title: string;
   subtitle: string;
   url: string;

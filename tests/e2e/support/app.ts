@@ -11,7 +11,7 @@ declare global {
   }
 }
 
-export const MONTEREY_BAY: Camera = { lat: 36.8, lon: -122.1, zoom: 8 };
+const MONTEREY_BAY: Camera = { lat: 36.8, lon: -122.1, zoom: 8 };
 
 export interface LaunchOptions {
   camera?: Camera;
