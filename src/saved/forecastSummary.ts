@@ -4,24 +4,30 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { GridCell } from '@/api/types';
 import { getStepTime, getUpcomingSteps } from '@/forecast/forecastSteps';
 
-const BAR_COUNT = 10;
-const BAR_DURATION_MS = 12 * millisecondsInHour;
+const MAX_BAR_COUNT = 10;
 
 export interface ForecastSummary {
   currentStep: GridCell;
-  /** The greatest height of each half day from the current step on; null past the last step. */
+  /** The greatest height in each equal part of the remaining forecast; null where it has none. */
   peakHeights: (number | null)[];
+  /** The length of the remaining forecast. */
+  hourCount: number;
 }
 
 /** Returns null when the forecast has run out, as after days offline. */
 export function summarizeForecast(steps: readonly GridCell[], now: Date): ForecastSummary | null {
-  const [currentStep] = getUpcomingSteps(steps, now);
+  const upcomingSteps = getUpcomingSteps(steps, now);
+  const [currentStep] = upcomingSteps;
   if (!currentStep) return null;
 
+  const getHourOffset = (step: GridCell) =>
+    (getStepTime(step) - getStepTime(currentStep)) / millisecondsInHour;
+  const hourCount = max(upcomingSteps, getHourOffset) ?? 0;
+  const barCount = Math.min(MAX_BAR_COUNT, upcomingSteps.length);
   const getBarIndex = (step: GridCell) =>
-    Math.floor((getStepTime(step) - getStepTime(currentStep)) / BAR_DURATION_MS);
-  const peakHeights = range(BAR_COUNT).map(
-    (index) => max(steps, (step) => (getBarIndex(step) === index ? step.hs : null)) ?? null,
+    Math.floor((getHourOffset(step) * barCount) / (hourCount + 1));
+  const peakHeights = range(barCount).map(
+    (index) => max(upcomingSteps, (step) => (getBarIndex(step) === index ? step.hs : null)) ?? null,
   );
-  return { currentStep, peakHeights };
+  return { currentStep, peakHeights, hourCount };
 }

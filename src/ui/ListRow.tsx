@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
   title: string;
   subtitle?: string;
+  /** A small line under the row that qualifies its value. It runs under `trailing` too. */
+  note?: string;
   /** What a screen reader says; by default the title and subtitle. */
   label?: string;
   leading?: ReactNode;
@@ -19,6 +21,7 @@ interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
 export function ListRow({
   title,
   subtitle,
+  note,
   label,
   leading,
   trailing,
@@ -29,20 +32,27 @@ export function ListRow({
   const spokenLabel = label ?? (subtitle ? `${title}, ${subtitle}` : title);
   const content = (
     <>
-      {leading}
-      <View style={styles.texts}>
-        <Text variant="headline" numberOfLines={isLargeText ? undefined : 2}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="secondaryText">
-            {subtitle}
+      <View style={styles.columns}>
+        {leading}
+        <View style={styles.texts}>
+          <Text variant="headline" numberOfLines={isLargeText ? undefined : 2}>
+            {title}
           </Text>
-        )}
-        {isLargeText && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
+          {subtitle !== undefined && (
+            <Text variant="caption" color="secondaryText">
+              {subtitle}
+            </Text>
+          )}
+          {isLargeText && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
+        </View>
+        {!isLargeText && trailing}
+        {!trailing && onPress && <Icon name="chevron" size={18} color="secondaryText" />}
       </View>
-      {!isLargeText && trailing}
-      {!trailing && onPress && <Icon name="chevron" size={18} color="secondaryText" />}
+      {note !== undefined && (
+        <Text variant="note" color="secondaryText" style={styles.note}>
+          {note}
+        </Text>
+      )}
     </>
   );
 
@@ -65,10 +75,11 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: 14,
     paddingVertical: 9,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
+    justifyContent: 'center',
   },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  // Aligned with the title of a row that has a leading badge.
+  note: { marginLeft: 46, marginTop: 1 },
   texts: { flex: 1 },
   stackedTrailing: { alignSelf: 'flex-start', marginTop: 6 },
 });

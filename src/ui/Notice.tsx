@@ -21,7 +21,7 @@ export function Notice({ icon, text, color = 'warning' }: NoticeProps) {
       style={[styles.notice, { backgroundColor: getTintColor(usePalette()[color]) }]}
     >
       <Icon name={icon} size={18} color={color} />
-      <Text variant="label" color={color} style={styles.text}>
+      <Text variant="label" color={color} maxScale={1.6} style={styles.text}>
         {text}
       </Text>
     </View>

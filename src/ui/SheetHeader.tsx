@@ -10,6 +10,7 @@ import { IsFormSheetContext } from './RouteFrame';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 import { createThemedStyles, SCREEN_MARGIN } from './theme';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 export interface SheetHeaderProps {
   /** Null while the title is loading. */
@@ -30,6 +31,7 @@ export function SheetHeader({
   const styles = useStyles();
   const isFormSheet = use(IsFormSheetContext);
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactWidth();
   // iOS draws the grabber and keeps a modal below the status bar; Android does neither.
   const isIos = Platform.OS === 'ios';
   const marginTop = isFormSheet || isIos ? 0 : insets.top;
@@ -55,7 +57,7 @@ export function SheetHeader({
           </Text>
         )}
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isCompact && styles.compactActions]}>
         {actions}
         <IconButton icon="close" label={t('common.close')} onPress={() => router.back()} />
       </View>
@@ -83,5 +85,6 @@ const useStyles = createThemedStyles((palette) =>
     },
     titles: { flex: 1, paddingLeft: 4 },
     actions: { flexDirection: 'row', gap: 8 },
+    compactActions: { gap: 4, marginLeft: -4 },
   }),
 );

@@ -16,6 +16,8 @@ const VARIANTS = {
   body: { size: 15, lineHeight: 20, weight: '400', maxScale: 2 },
   label: { size: 13, lineHeight: 18, weight: '600', maxScale: 2 },
   caption: { size: 13, lineHeight: 18, weight: '400', maxScale: 2 },
+  /** A qualifier under a caption. */
+  note: { size: 12, lineHeight: 16, weight: '400', maxScale: 1.7 },
   /** Legal text over the map, where space is fixed. */
   footnote: { size: 12, lineHeight: 16, weight: '400', maxScale: 1.2 },
 } as const;

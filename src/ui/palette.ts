@@ -6,7 +6,7 @@ const light = {
   controlFill: '#E5E9EF',
   controlSelected: '#FFFFFF',
   divider: '#E2E6EC',
-  floatingSurface: 'rgba(255, 255, 255, 0.96)',
+  floatingSurface: '#FFFFFF',
   floatingBorder: 'rgba(14, 27, 44, 0.06)',
   shadow: 'rgba(14, 27, 44, 0.18)',
 
@@ -45,7 +45,7 @@ const dark: Palette = {
   controlFill: '#2A3340',
   controlSelected: '#465266',
   divider: '#2C3542',
-  floatingSurface: 'rgba(28, 35, 46, 0.96)',
+  floatingSurface: '#1C232E',
   floatingBorder: 'rgba(255, 255, 255, 0.14)',
   shadow: 'rgba(0, 0, 0, 0.4)',
 

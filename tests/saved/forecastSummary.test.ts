@@ -13,12 +13,16 @@ test('the current step follows the clock, not the start of the forecast', () => 
   expect(summarizeAtHour(5)?.currentStep.hs).toBe(5);
 });
 
-test('each bar is the peak of 12 hours from the current step', () => {
-  expect(summarizeAtHour(5)?.peakHeights.slice(0, 3)).toEqual([16, 28, 30]);
+test('each bar is the peak of a tenth of the remaining forecast', () => {
+  expect(summarizeAtHour(11)?.peakHeights).toEqual([12, 14, 16, 18, 20, 22, 24, 26, 28, 30]);
 });
 
-test('bars past the last step are null', () => {
-  expect(summarizeAtHour(5)?.peakHeights.slice(3)).toEqual(Array(7).fill(null));
+test('fewer than ten remaining steps get one bar each', () => {
+  expect(summarizeAtHour(28)?.peakHeights).toEqual([28, 29, 30]);
+});
+
+test('hourCount runs from the current step to the last', () => {
+  expect(summarizeAtHour(5)?.hourCount).toBe(25);
 });
 
 test('a forecast that has run out has no summary', () => {

@@ -34,22 +34,22 @@ function LineSwatch({ name }: { name: keyof ChartSeries }) {
 export function ChartReadout({ text }: { text: ReadingText }) {
   const isLargeText = useIsLargeText();
   return (
-    <View aria-hidden style={!isLargeText && styles.columns}>
-      <View style={styles.value}>
+    <View aria-hidden style={styles.readout}>
+      <View style={!isLargeText && styles.reading}>
         <ValueText quantity={text.quantity} />
         <Text variant="caption" color="secondaryText" maxScale={1.6} numberOfLines={1}>
           {text.time}
         </Text>
       </View>
-      <View>
+      <View style={!isLargeText && styles.legend}>
         {text.lines.map(({ name, title, quantity }) => (
           <View key={name} style={styles.legendEntry}>
             <LineSwatch name={name} />
-            <Text variant="caption" color="secondaryText" maxScale={1.6} style={styles.legendTitle}>
-              {title}
-            </Text>
-            <Text variant="label" maxScale={1.6} style={styles.legendValue}>
-              {quantity.text}
+            <Text variant="caption" color="secondaryText" maxScale={1.6} numberOfLines={1}>
+              {title}{' '}
+              <Text variant="label" maxScale={1.6}>
+                {quantity.value}
+              </Text>
             </Text>
           </View>
         ))}
@@ -59,14 +59,8 @@ export function ChartReadout({ text }: { text: ReadingText }) {
 }
 
 const styles = StyleSheet.create({
-  columns: {
-    minHeight: 54,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  value: { flexShrink: 1 },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  legendTitle: { flexGrow: 1 },
-  legendValue: { minWidth: 48, textAlign: 'right' },
+  readout: { minHeight: 54, paddingBottom: 6 },
+  reading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
+  legend: { flexDirection: 'row', columnGap: 14 },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 5, flexShrink: 1 },
 });

@@ -9,7 +9,6 @@ export function BuoyActions({ buoy: { id, name } }: { buoy: Buoy }) {
   const { t } = useTranslation();
   return (
     <>
-      <SaveButton subject={{ kind: 'buoy', id, name }} />
       <IconButton
         icon="share"
         label={t('common.share')}
@@ -17,6 +16,7 @@ export function BuoyActions({ buoy: { id, name } }: { buoy: Buoy }) {
           router.push({ pathname: '/share/[subject]', params: { subject: 'buoy', id } })
         }
       />
+      <SaveButton subject={{ kind: 'buoy', id, name }} />
     </>
   );
 }

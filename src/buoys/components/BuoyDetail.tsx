@@ -10,6 +10,7 @@ import { LoadError } from '@/ui/LoadError';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { StateMessage } from '@/ui/StateMessage';
+import { useIsLargeText } from '@/ui/theme';
 import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import { useBuoyDetail } from '../hooks/useBuoyDetail';
@@ -27,7 +28,9 @@ export function BuoyDetail({ id }: { id: string }) {
   const { formatDistance } = useFormatter();
   const { buoy, history, listQuery, historyQuery } = useBuoyDetail(id);
   const cachedDataMessage = useCachedDataMessage(history ? historyQuery : listQuery);
-  const separator = useIsCompactWidth() ? '\n' : ' · ';
+  const isCompact = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
+  const separator = isCompact || isLargeText ? '\n' : ' · ';
   const fix = useGrantedFix();
   useMapSelection(buoy ? { kind: 'buoy', id } : null, buoy ?? null);
   useRecordRecent(buoy ? { kind: 'buoy', id, name: buoy.name } : null);

@@ -5,11 +5,16 @@ import type { Phrase } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
 import { DirectionArrow } from '@/ui/DirectionArrow';
 import { StatTile, TileRow } from '@/ui/StatTile';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 export function ObservationTiles({ observation }: { observation: BuoyObservation }) {
   const { t } = useTranslation();
-  const { formatDirection, formatHeight, formatPeriod, formatTemperature, formatWindSpeed } =
-    useFormatter();
+  const formatter = useFormatter();
+  const { formatHeight, formatPeriod, formatTemperature, formatWindSpeed } = formatter;
+  // The degrees do not fit on a narrow tile's line.
+  const formatDirection = useIsCompactWidth()
+    ? formatter.formatCompassPoint
+    : formatter.formatDirection;
   const { wvht, dpd, mwd, wspd, wdir, gst, wtmp, atmp } = observation;
 
   function describeWaves(form: keyof Phrase): string {

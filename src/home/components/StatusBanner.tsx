@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
+import { CARD_GAP, TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import type { WaveLayerState } from '@/waves/hooks/useWaveLayer';
 
@@ -36,7 +37,13 @@ export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
 }
 
 const styles = StyleSheet.create({
-  banners: { alignItems: 'flex-start', gap: 6, pointerEvents: 'box-none' },
+  banners: {
+    alignItems: 'flex-start',
+    gap: 6,
+    // Clears the map controls, which reach this high on a short screen.
+    marginRight: TOUCH_TARGET_SIZE + CARD_GAP,
+    pointerEvents: 'box-none',
+  },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,7 @@ export const saved = {
   unsave: 'Remove from saved',
   heading: 'Saved',
   recent: 'Recent',
-  sparklineRange: 'Next 5 days',
+  sparklineRange: { days: 'Next {{dayCount}} days', hours: 'Next {{hourCount}} h' },
   edit: { title: 'Edit', label: 'Rename or remove saved spots' },
   done: { title: 'Done', label: 'Done editing' },
   clear: { title: 'Clear', label: 'Clear recent' },

@@ -42,7 +42,8 @@ export function WaterRow({ water, distanceMeters }: { water: Water; distanceMete
     <ListRow
       leading={<IconBadge icon="waves" />}
       title={name}
-      subtitle={openWaterLabel ? `${summary}\n${openWaterLabel.text}` : summary}
+      subtitle={summary}
+      note={openWaterLabel?.text}
       label={[name, spokenHeight, openWaterLabel?.spoken, describeWaves('spoken'), distance.spoken]
         .filter(Boolean)
         .join(', ')}

@@ -25,7 +25,7 @@ function SavedBuoyRow({ buoy, ...props }: SubjectRowProps & { buoy: Buoy }) {
   return (
     <ConditionsRow
       {...props}
-      lines={[{ text: `${buoy.id} · ${age}`, spoken }]}
+      detail={{ text: `${buoy.id} · ${age}`, spoken }}
       badge={
         buoy.isStale ? (
           <Badge text={t('buoys.stale')} color="warning" />
@@ -47,7 +47,7 @@ export function BuoySubjectRow(props: SubjectRowProps<BuoySubject>) {
   if (!buoy) {
     const text = isPending ? station : `${station} · ${t('saved.noReading')}`;
     const badge = isPending ? <HeightBadgeSkeleton /> : <HeightBadge meters={null} />;
-    return <ConditionsRow {...props} lines={[{ text, spoken: text }]} badge={badge} />;
+    return <ConditionsRow {...props} detail={{ text, spoken: text }} badge={badge} />;
   }
   if (props.isSaved) return <SavedBuoyRow {...props} buoy={buoy} />;
   return (

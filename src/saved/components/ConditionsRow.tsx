@@ -23,7 +23,8 @@ export interface SubjectRowProps<RowSubject = Subject> {
 }
 
 interface ConditionsRowProps extends SubjectRowProps {
-  lines: Phrase[];
+  detail: Phrase;
+  openWaterLabel?: Phrase | null;
   badge: ReactNode;
   summary?: ForecastSummary;
 }
@@ -32,7 +33,8 @@ interface ConditionsRowProps extends SubjectRowProps {
 export function ConditionsRow({
   subject,
   isSaved,
-  lines,
+  detail,
+  openWaterLabel,
   badge,
   summary,
   onPress,
@@ -42,7 +44,8 @@ export function ConditionsRow({
   const isCompact = useIsCompactWidth();
   const isLargeText = useIsLargeText();
   const peakHeights = isSaved ? summary?.peakHeights : undefined;
-  const spokenParts = [subject.name, ...lines.map((line) => line.spoken)];
+  const spokenParts = [subject.name, detail.spoken];
+  if (openWaterLabel) spokenParts.push(openWaterLabel.spoken);
   if (peakHeights) {
     const height = formatHeight(max(peakHeights, Number) ?? null).spoken;
     spokenParts.push(t('saved.spokenPeak', { height }));
@@ -58,7 +61,8 @@ export function ConditionsRow({
         )
       }
       title={subject.name}
-      subtitle={lines.map((line) => line.text).join('\n')}
+      subtitle={detail.text}
+      note={openWaterLabel?.text}
       label={spokenParts.join(', ')}
       trailing={
         <View style={isCompact && !isLargeText ? styles.column : styles.row}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ListGroup } from '@/ui/ListGroup';
 
+import { useSparklineRange } from '../hooks/useSparklineRange';
 import { getSubjectKey, type Subject } from '../subject';
 import { ActionHeading } from './ActionHeading';
 import { EditableSubjectRow } from './EditableSubjectRow';
@@ -17,13 +18,14 @@ export interface SubjectSectionProps {
 export function SavedSection({ subjects, onOpen }: SubjectSectionProps) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
+  const sparklineRange = useSparklineRange(subjects);
   const actionName = isEditing ? 'done' : 'edit';
 
   return (
     <View>
       <ActionHeading
         title={t('saved.heading')}
-        detail={isEditing ? undefined : t('saved.sparklineRange')}
+        detail={isEditing ? undefined : sparklineRange}
         action={{
           title: t(`saved.${actionName}.title`),
           label: t(`saved.${actionName}.label`),

@@ -18,7 +18,7 @@ export function SpotSubjectRow(props: SubjectRowProps<SpotSubject>) {
     const text = t(`saved.forecast.${forecast.status}`);
     const badge =
       forecast.status === 'loading' ? <HeightBadgeSkeleton /> : <HeightBadge meters={null} />;
-    return <ConditionsRow {...props} lines={[{ text, spoken: text }]} badge={badge} />;
+    return <ConditionsRow {...props} detail={{ text, spoken: text }} badge={badge} />;
   }
 
   const { hs, tp, windSpeed, windDir } = forecast.summary.currentStep;
@@ -34,7 +34,8 @@ export function SpotSubjectRow(props: SubjectRowProps<SpotSubject>) {
   return (
     <ConditionsRow
       {...props}
-      lines={openWaterLabel ? [conditions, openWaterLabel] : [conditions]}
+      detail={conditions}
+      openWaterLabel={openWaterLabel}
       badge={<HeightBadge meters={hs} />}
       summary={forecast.summary}
     />
