@@ -1,4 +1,4 @@
-import { groups } from 'd3-array';
+import { groups, max, range } from 'd3-array';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { toZonedTime } from 'date-fns-tz';
 
@@ -19,6 +19,20 @@ export function getUpcomingSteps(steps: readonly GridCell[], now: Date): GridCel
   const currentStep = findClosestStep(steps, now.getTime());
   if (!currentStep || isStepOutdated(currentStep.validTime, now)) return [];
   return steps.slice(steps.indexOf(currentStep));
+}
+
+/** The greatest height in each of `count` intervals from `startTime` on; null where one has no step. */
+export function getPeakHeights(
+  steps: readonly GridCell[],
+  startTime: number,
+  intervalMs: number,
+  count: number,
+): (number | null)[] {
+  const getIntervalIndex = (step: GridCell) =>
+    Math.floor((getStepTime(step) - startTime) / intervalMs);
+  return range(count).map(
+    (index) => max(steps, (step) => (getIntervalIndex(step) === index ? step.hs : null)) ?? null,
+  );
 }
 
 export interface ForecastDay {

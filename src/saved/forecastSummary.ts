@@ -1,8 +1,7 @@
-import { max, range } from 'd3-array';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { GridCell } from '@/api/types';
-import { getStepTime, getUpcomingSteps } from '@/forecast/forecastSteps';
+import { getPeakHeights, getStepTime, getUpcomingSteps } from '@/forecast/forecastSteps';
 
 const MAX_BAR_COUNT = 10;
 
@@ -24,10 +23,6 @@ export function summarizeForecast(steps: readonly GridCell[], now: Date): Foreca
     (getStepTime(step) - getStepTime(currentStep)) / millisecondsInHour;
   const hourCount = max(upcomingSteps, getHourOffset) ?? 0;
   const barCount = Math.min(MAX_BAR_COUNT, upcomingSteps.length);
-  const getBarIndex = (step: GridCell) =>
-    Math.floor((getHourOffset(step) * barCount) / (hourCount + 1));
-  const peakHeights = range(barCount).map(
-    (index) => max(upcomingSteps, (step) => (getBarIndex(step) === index ? step.hs : null)) ?? null,
-  );
+  const peakHeights = getPeakHeights(steps, getStepTime(currentStep), BAR_DURATION_MS, BAR_COUNT);
   return { currentStep, peakHeights, hourCount };
 }

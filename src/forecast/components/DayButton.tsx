@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,23 +8,12 @@ import { CHIP_RADIUS, getTintColor, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { getHeightColor } from '@/waves/heightScale';
 
-import { getStepTime, type ForecastDay } from '../forecastSteps';
+import { getPeakHeights, type ForecastDay } from '../forecastSteps';
 import { useZonedFormatter } from '../hooks/useZonedFormatter';
 
 const BAR_COUNT = 6;
 const MAX_BAR_HEIGHT = 22;
 const MIN_BAR_HEIGHT = 2;
-
-/** The highest waves in each sixth of the day; null where the forecast has no step. */
-function getPeakHeights({ startTime, endTime, steps }: ForecastDay): (number | null)[] {
-  const barDurationMs = (endTime - startTime) / BAR_COUNT;
-  return range(BAR_COUNT).map((barIndex) => {
-    const heights = steps
-      .filter((step) => Math.floor((getStepTime(step) - startTime) / barDurationMs) === barIndex)
-      .map((step) => step.hs);
-    return heights.length > 0 ? Math.max(...heights) : null;
-  });
-}
 
 interface DayButtonProps {
   day: ForecastDay;
@@ -40,7 +28,13 @@ export function DayButton({ day, timeZone, axisMaxMeters, isSelected, onSelect }
   const palette = usePalette();
   const { isToday, formatDay, formatShortWeekday } = useZonedFormatter(timeZone);
   const maxHeight = useFormatter().formatHeight(Math.max(...day.steps.map((step) => step.hs)));
-  const { morningTime } = day;
+  const { startTime, endTime, morningTime } = day;
+  const peakHeights = getPeakHeights(
+    day.steps,
+    startTime,
+    (endTime - startTime) / BAR_COUNT,
+    BAR_COUNT,
+  );
 
   return (
     <Touchable
@@ -57,7 +51,7 @@ export function DayButton({ day, timeZone, axisMaxMeters, isSelected, onSelect }
         {isToday(morningTime) ? t('forecast.today') : formatShortWeekday(morningTime)}
       </Text>
       <View style={styles.bars}>
-        {getPeakHeights(day).map((meters, index) => (
+        {peakHeights.map((meters, index) => (
           <View
             key={index}
             style={[
