@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useCachedDataMessage } from '@/format/useCachedDataMessage';
@@ -11,6 +10,7 @@ import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { StateMessage } from '@/ui/StateMessage';
 import { useIsLargeText } from '@/ui/theme';
+import { useBackToMapAction } from '@/ui/useBackToMapAction';
 import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import { useBuoyDetail } from '../hooks/useBuoyDetail';
@@ -25,6 +25,7 @@ import { ObservedSwell } from './ObservedSwell';
 /** `id` is the station id in upper case. */
 export function BuoyDetail({ id }: { id: string }) {
   const { t } = useTranslation();
+  const backToMap = useBackToMapAction();
   const { formatDistance } = useFormatter();
   const { buoy, history, listQuery, historyQuery } = useBuoyDetail(id);
   const cachedDataMessage = useCachedDataMessage(history ? historyQuery : listQuery);
@@ -54,7 +55,7 @@ export function BuoyDetail({ id }: { id: string }) {
             icon="buoy"
             title={t('buoys.detail.unknownTitle')}
             message={t('buoys.detail.unknownMessage')}
-            action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
+            action={backToMap}
           />
         )}
       </Sheet>

@@ -4,6 +4,7 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   share: 'Share',
+  backToMap: 'Back to the map',
   openSettings: 'Open settings',
   disclaimer: 'Recreation only – not for navigation',
   officialForecasts: 'Official forecasts',
@@ -25,6 +26,5 @@ export const common = {
     heading: 'Not found',
     title: 'This link doesn’t lead anywhere',
     message: 'It may be incomplete, or from a newer version of Offing.',
-    action: 'Back to the map',
   },
 } as const;

@@ -1,10 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { LoadError } from '@/ui/LoadError';
 import { NotFoundSheet } from '@/ui/NotFoundSheet';
 import { Sheet } from '@/ui/Sheet';
 import { StateMessage } from '@/ui/StateMessage';
+import { useBackToMapAction } from '@/ui/useBackToMapAction';
 
 import { formatReportTitle, getCellPoint } from '../../descriptors';
 import { useAreaOnMap } from '../../hooks/useAreaOnMap';
@@ -20,6 +21,7 @@ const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 function ReportBody({ id, detail }: { id: string; detail: ReportDetail }) {
   const { t } = useTranslation();
+  const backToMap = useBackToMapAction();
   switch (detail.kind) {
     case 'loading':
       return <ReportSkeleton />;
@@ -44,7 +46,7 @@ function ReportBody({ id, detail }: { id: string; detail: ReportDetail }) {
           icon="clock"
           title={t('reports.detail.gone.title')}
           message={t('reports.detail.gone.message')}
-          action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
+          action={backToMap}
         />
       );
   }
