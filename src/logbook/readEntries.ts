@@ -7,7 +7,7 @@ import type { LogEntry } from './logEntry';
 
 export const PAGE_SIZE = 50;
 
-export interface MonthCount {
+interface MonthCount {
   /** "2027-02". */
   month: string;
   entryCount: number;

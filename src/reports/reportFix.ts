@@ -8,7 +8,7 @@ export type ReportFixFailure =
   | { status: LocationFailure | 'approximate' | 'mocked' }
   | { status: 'inaccurate'; accuracyMeters: number };
 
-export type ReportFixResult = { status: 'found'; fix: LocationFix } | ReportFixFailure;
+type ReportFixResult = { status: 'found'; fix: LocationFix } | ReportFixFailure;
 
 interface ReportFixOptions {
   /** False asks for permission only if it was never asked. */

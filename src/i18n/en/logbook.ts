@@ -5,7 +5,6 @@ export const logbook = {
   all: 'All',
   allMonths: 'All months',
   monthFilter: 'Month',
-  waves: '{{height}} at {{period}}',
   export: 'Export as CSV',
   exportFailed: 'Couldn’t export your logbook. Try again.',
   state: {

@@ -42,10 +42,8 @@ export const reports = {
   weather: {
     title: 'Weather at the time',
     source: { station: 'From a nearby station', model: 'From the model' },
-    wind: 'Wind',
     air: 'Air',
     waves: 'Model waves',
-    from: 'from {{point}}',
   },
   form: {
     title: 'New Report',

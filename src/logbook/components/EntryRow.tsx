@@ -32,7 +32,9 @@ export function EntryRow({ entry, syncState, onDelete }: EntryRowProps) {
     const { hs = null, tp = null } = entry.weather ?? {};
     if (hs === null) return formatTime(localDate);
     const height = formatHeight(hs)[form];
-    return tp === null ? height : t('logbook.waves', { height, period: formatPeriod(tp)[form] });
+    return tp === null
+      ? height
+      : t('waves.heightAtPeriod', { height, period: formatPeriod(tp)[form] });
   }
 
   const spokenParts = [

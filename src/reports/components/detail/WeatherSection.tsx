@@ -37,11 +37,11 @@ export function WeatherSection({ weather }: { weather: WeatherStamp }) {
       <View style={styles.rows}>
         <TileRow>
           <StatTile
-            title={t('reports.weather.wind')}
+            title={t('waves.wind')}
             quantity={formatter.formatWindSpeed(windSpeed)}
             {...(hasWindDirection && {
-              detail: t('reports.weather.from', { point: windPoint.text }),
-              spokenDetail: t('reports.weather.from', { point: windPoint.spoken }),
+              detail: t('waves.from', { direction: windPoint.text }),
+              spokenDetail: t('waves.from', { direction: windPoint.spoken }),
               detailIcon: <DirectionArrow fromDegrees={windDir} size={13} />,
             })}
           />
