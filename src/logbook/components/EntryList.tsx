@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useNow } from '@/format/useNow';
@@ -15,9 +15,6 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 interface EntryListProps {
   entries: LogEntry[];
-  /** A change returns the list to its top. */
-  filterMonth: string | null;
-  /** Stays at the top while the list scrolls. */
   header: ReactElement;
   emptyState: ReactElement;
   onEndReached: () => void;
@@ -25,21 +22,11 @@ interface EntryListProps {
 }
 
 /** A virtualized list in which the rows of each month form one card. */
-export function EntryList({
-  entries,
-  filterMonth,
-  header,
-  emptyState,
-  onEndReached,
-  onDelete,
-}: EntryListProps) {
+export function EntryList({ entries, header, emptyState, onEndReached, onDelete }: EntryListProps) {
   const styles = useStyles();
   const now = useNow();
   const serverNow = useServerNow();
   const { paddingBottom } = useSheetContentStyle();
-  const list = useRef<FlatList<LogEntry>>(null);
-
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterMonth]);
 
   function renderEntry({ item: entry, index }: { item: LogEntry; index: number }) {
     const month = getLocalMonth(entry);
@@ -65,16 +52,12 @@ export function EntryList({
 
   return (
     <FlatList
-      ref={list}
       nestedScrollEnabled
       testID="logbook-entries"
       data={entries}
       renderItem={renderEntry}
       ListHeaderComponent={header}
       ListEmptyComponent={<View style={styles.item}>{emptyState}</View>}
-      stickyHeaderIndices={[0]}
-      // With a sticky header, Android's default of clipping subviews misplaces rows.
-      removeClippedSubviews={false}
       initialNumToRender={12}
       windowSize={7}
       onEndReached={onEndReached}

@@ -10,6 +10,7 @@ import { formatReportTitle, getCellPoint } from '@/reports/descriptors';
 import { usePlaceName } from '@/reports/hooks/usePlaceName';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import { getLocalDate, type LogEntry, type SyncState } from '../logEntry';
 import { SyncStateBadge } from './SyncStateBadge';
@@ -24,6 +25,7 @@ export function EntryRow({ entry, syncState, onDelete }: EntryRowProps) {
   const { t } = useTranslation();
   const { formatHeight, formatPeriod, formatTime } = useFormatter();
   const placeName = usePlaceName(getCellPoint(entry));
+  const separator = useIsCompactWidth() ? '\n' : ' · ';
   const localDate = getLocalDate(entry);
   const title = formatReportTitle(t, entry);
 
@@ -48,7 +50,7 @@ export function EntryRow({ entry, syncState, onDelete }: EntryRowProps) {
   return (
     <ListRow
       title={title}
-      subtitle={[placeName, getDetail('text')].filter(Boolean).join(' · ')}
+      subtitle={[placeName, getDetail('text')].filter(Boolean).join(separator)}
       label={spokenParts.filter(Boolean).join(', ')}
       leading={
         <View style={styles.date}>

@@ -85,7 +85,6 @@ export function LogbookScreen() {
       />
       <EntryList
         entries={entries}
-        filterMonth={filterMonth}
         header={
           <MonthFilter
             months={monthCounts.map(({ month }) => month)}

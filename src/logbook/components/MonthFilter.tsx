@@ -52,7 +52,6 @@ export function MonthFilter({ months, value, onChange }: MonthFilterProps) {
       renderItem={renderChip}
       initialNumToRender={6}
       showsHorizontalScrollIndicator={false}
-      style={styles.list}
       contentContainerStyle={styles.chips}
     />
   );
@@ -60,7 +59,6 @@ export function MonthFilter({ months, value, onChange }: MonthFilterProps) {
 
 const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
-    list: { backgroundColor: palette.sheet },
     chips: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 6 },
     chip: {
       minHeight: TOUCH_TARGET_SIZE,

@@ -11,7 +11,7 @@ export function useAccuracyFormatter(): (meters: number) => string {
   const { t } = useTranslation();
   const unit = useFormatter().displayUnits.height;
   return (meters) =>
-    `${Math.round(convertToUnit(meters, unit))} ${t(`format.unitSymbols.${unit}`)}`;
+    `${Math.round(convertToUnit(meters, unit))}\u00A0${t(`format.unitSymbols.${unit}`)}`;
 }
 
 /** The line under the form's title. */

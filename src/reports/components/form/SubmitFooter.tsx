@@ -5,7 +5,7 @@ import { useIsOnline } from '@/api/connectivity';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
-import { CARD_GAP, SCREEN_MARGIN } from '@/ui/theme';
+import { CARD_GAP, createThemedStyles, SCREEN_MARGIN } from '@/ui/theme';
 
 import type { SubmitState } from '../../hooks/useSubmitReport';
 
@@ -20,6 +20,7 @@ interface SubmitFooterProps {
 
 export function SubmitFooter({ state, isBusy, isPrivate, isCompact, onSubmit }: SubmitFooterProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const publicMode = useIsOnline() ? 'public' : 'offline';
   const mode = isPrivate ? 'private' : publicMode;
   const error = state.status === 'editing' ? state.error : null;
@@ -46,7 +47,15 @@ export function SubmitFooter({ state, isBusy, isPrivate, isCompact, onSubmit }: 
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: CARD_GAP },
-  caption: { textAlign: 'center' },
-});
+const useStyles = createThemedStyles((palette) =>
+  StyleSheet.create({
+    footer: {
+      gap: 8,
+      paddingHorizontal: SCREEN_MARGIN,
+      paddingVertical: CARD_GAP,
+      borderTopWidth: 1,
+      borderTopColor: palette.divider,
+    },
+    caption: { textAlign: 'center' },
+  }),
+);
