@@ -2,9 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { listAllEntries } from '@/logbook/readEntries';
+import { setForecastTime } from '@/map/mapStore';
 
 import { LOCATION_PRESETS, type SimulatedLocation } from '../../dev/preview/controls';
 import { createProblemResponse } from '../support/fakeApi';
+import { getValidTime } from '../support/fixtures';
 import { advanceTime, launchApp, setAppState } from '../support/launchApp';
 import { createEntry, createReportPhone, MINUTE_MS, type ReportPhone } from './reportPhone';
 
@@ -41,6 +43,14 @@ test('two taps and Submit return to the map with a toast and the blob in view', 
   expect(phone.mapPage.messages.filter(({ type }) => type === 'moveCamera')).toMatchObject([
     { point: { lat, lon } },
   ]);
+});
+
+test('the new blob is shown also when the timeline was on a forecast hour', async () => {
+  const phone = await openForm();
+  await act(async () => setForecastTime(getValidTime(3)));
+  await submitReport();
+
+  expect(phone.mapPage.scene?.reports).toHaveLength(1);
 });
 
 test('Submit takes a fresh fix', async () => {

@@ -8,6 +8,7 @@ import type { LogEntry } from '@/logbook/logEntry';
 import { submitEntry, type Submission, type SubmitResult } from '@/logbook/submitEntry';
 import { showPostedToast } from '@/logbook/sync/syncToasts';
 import { moveCamera } from '@/map/cameraCommands';
+import { setForecastTime } from '@/map/mapStore';
 import { useServices } from '@/platform/services';
 import { playErrorHaptic, playSuccessHaptic } from '@/ui/haptics';
 import { showToast } from '@/ui/toastStore';
@@ -58,7 +59,11 @@ export function useSubmitReport(replacedEntry: LogEntry | null) {
 
     playSuccessHaptic();
     showSavedToast(result.status);
-    if (result.status === 'posted' && !formSignal.aborted) moveCamera(result.cell, BLOB_ZOOM);
+    if (result.status === 'posted' && !formSignal.aborted) {
+      // The map hides blobs while the timeline shows a forecast.
+      setForecastTime(null);
+      moveCamera(result.cell, BLOB_ZOOM);
+    }
     setState({ status: 'saved' });
   }
 
