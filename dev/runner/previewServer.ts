@@ -1,5 +1,6 @@
 import { build } from 'esbuild';
 import { createProxyServer } from 'http-proxy-3';
+import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 
@@ -56,7 +57,9 @@ export async function startPreviewServer(config: RunnerConfig): Promise<Server> 
     return proxy.web(request, response, metroTarget);
   }
 
-  return createServer(handleRequest)
+  const server = createServer(handleRequest)
     .on('upgrade', (request, socket, head) => proxy.ws(request, socket, head, metroTarget))
     .listen(config.previewPort, 'localhost');
+  await once(server, 'listening');
+  return server;
 }
