@@ -1,3 +1,4 @@
+import { max } from 'd3-array';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { GridCell } from '@/api/types';
@@ -23,6 +24,7 @@ export function summarizeForecast(steps: readonly GridCell[], now: Date): Foreca
     (getStepTime(step) - getStepTime(currentStep)) / millisecondsInHour;
   const hourCount = max(upcomingSteps, getHourOffset) ?? 0;
   const barCount = Math.min(MAX_BAR_COUNT, upcomingSteps.length);
-  const peakHeights = getPeakHeights(steps, getStepTime(currentStep), BAR_DURATION_MS, BAR_COUNT);
+  const barDurationMs = ((hourCount + 1) * millisecondsInHour) / barCount;
+  const peakHeights = getPeakHeights(steps, getStepTime(currentStep), barDurationMs, barCount);
   return { currentStep, peakHeights, hourCount };
 }
