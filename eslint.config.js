@@ -21,7 +21,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [developmentImports] }] },
   },
   {
-    files: ['src/{api,geo,platform,ui}/**'],
+    files: ['src/{api,geo,platform,storage,ui}/**'],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -29,8 +29,8 @@ module.exports = defineConfig([
           patterns: [
             developmentImports,
             {
-              regex: '^@/(?!(api|assets|geo|i18n|platform|ui)(/|$))',
-              message: 'api, geo, platform and ui must not import a feature.',
+              regex: '^@/(?!(api|assets|geo|i18n|platform|storage|ui)(/|$))',
+              message: 'api, geo, platform, storage and ui must not import a feature.',
             },
           ],
         },

@@ -6,14 +6,14 @@ beforeEach(() => jest.useFakeTimers());
 
 test('the least recently used file is evicted above the size bound', async () => {
   const cache = createBoundedCache(createMemoryDirectory(), 10);
-  for (const useCache of [
+  for (const accessCache of [
     () => cache.setItem('first', '1111'),
     () => cache.setItem('second', '2222'),
     () => cache.getItem('first'),
     () => cache.setItem('third', '3333'),
   ]) {
     jest.advanceTimersByTime(1);
-    await useCache();
+    await accessCache();
   }
 
   expect(await Promise.all(['first', 'second', 'third'].map(cache.getItem))).toEqual([
