@@ -1,11 +1,10 @@
 import { groups, max, range } from 'd3-array';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { toZonedTime } from 'date-fns-tz';
 
 import type { GridCell } from '@/api/types';
 import { findClosestStep, isStepOutdated } from '@/waves/modelTime';
 
-import { getZonedHour } from './zonedTime';
+import { getZonedDayIndex, getZonedHour } from './zonedTime';
 
 /** The hour that picking a day selects: most people plan for the early morning. */
 const MORNING_HOUR = 7;
@@ -45,7 +44,7 @@ export interface ForecastDay {
 /** Groups steps by calendar day in `timeZone`, without a last day that ends before its morning. */
 export function groupStepsByDay(steps: readonly GridCell[], timeZone: string): ForecastDay[] {
   const lastTime = Math.max(...steps.map(getStepTime));
-  return groups(steps, (step) => toZonedTime(step.validTime, timeZone).toDateString())
+  return groups(steps, (step) => getZonedDayIndex(getStepTime(step), timeZone))
     .map(([, daySteps]) => {
       const time = Math.max(...daySteps.map(getStepTime));
       return {

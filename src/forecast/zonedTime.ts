@@ -1,19 +1,38 @@
-import { addDays, differenceInMinutes, format, set } from 'date-fns';
-import { fromZonedTime, toZonedTime } from 'date-fns-tz';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { format, getTimezoneOffset } from 'date-fns-tz';
 
-/** Returns the instant at which clocks in `timeZone` show `hour`, `dayOffset` days after `time`. */
+/** `getTimezoneOffset(timeZone, date)` reads `date` as a clock time; the `xxx` token, as an instant. */
+function getUtcOffsetMs(time: Date | number, timeZone: string): number {
+  return getTimezoneOffset(format(time, 'xxx', { timeZone }));
+}
+
+/**
+ * Returns a date whose UTC fields are what clocks in `timeZone` show at `time`. `toZonedTime` uses
+ * local fields, which cannot hold the hour that the phone's own zone skips in spring.
+ */
+export function getWallClock(time: Date | number, timeZone: string): Date {
+  return new Date(Number(time) + getUtcOffsetMs(time, timeZone));
+}
+
+/** Numbers the calendar days of `timeZone` consecutively. */
+export function getZonedDayIndex(time: Date | number, timeZone: string): number {
+  return Math.floor(getWallClock(time, timeZone).getTime() / millisecondsInDay);
+}
+
+/**
+ * Returns the instant at which clocks in `timeZone` show `hour`, `dayOffset` days after `time`.
+ * An hour that the clocks skip resolves to the instant at which they change.
+ */
 export function getZonedHour(time: number, timeZone: string, hour: number, dayOffset = 0): number {
-  const noon = set(toZonedTime(time, timeZone), { hours: 12 });
-  const date = format(addDays(noon, dayOffset), 'yyyy-MM-dd');
-  const instant = fromZonedTime(`${date}T${String(hour).padStart(2, '0')}:00:00`, timeZone);
-  return instant.getTime();
+  const dayIndex = getZonedDayIndex(time, timeZone) + dayOffset;
+  const wallTime = dayIndex * millisecondsInDay + hour * millisecondsInHour;
+  const estimate = wallTime - getUtcOffsetMs(wallTime - millisecondsInDay, timeZone);
+  const corrected = wallTime - getUtcOffsetMs(estimate, timeZone);
+  return getWallClock(corrected, timeZone).getTime() === wallTime ? corrected : estimate;
 }
 
 /** How far clocks in `timeZone` are ahead of the phone's; negative when they are behind. */
 export function getHoursAheadOfPhone(time: number, timeZone: string): number {
-  const zonedDate = toZonedTime(time, timeZone);
-  // The phone's own clock change can lie between the two dates.
-  const clockChangeMinutes = new Date(time).getTimezoneOffset() - zonedDate.getTimezoneOffset();
-  const elapsedMinutes = differenceInMinutes(zonedDate, time, { roundingMethod: 'round' });
-  return (elapsedMinutes + clockChangeMinutes) / 60;
+  const phoneOffsetMs = -new Date(time).getTimezoneOffset() * millisecondsInMinute;
+  return (getUtcOffsetMs(time, timeZone) - phoneOffsetMs) / millisecondsInHour;
 }

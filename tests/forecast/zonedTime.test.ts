@@ -1,6 +1,11 @@
-import { execFileSync } from 'node:child_process';
+import { runInThisContext } from 'node:vm';
 
+import { renderHook } from '@testing-library/react-native';
+import { setI18n } from 'react-i18next';
+
+import { useZonedFormatter } from '@/forecast/hooks/useZonedFormatter';
 import { getHoursAheadOfPhone, getZonedHour } from '@/forecast/zonedTime';
+import { i18n } from '@/i18n/i18n';
 
 const NOON = Date.parse('2027-02-20T12:00Z');
 
@@ -12,13 +17,32 @@ test('a zone can be ahead of the phone by a fraction of an hour', () => {
   expect(getHoursAheadOfPhone(NOON, 'Asia/Kolkata')).toBe(5.5);
 });
 
-test("the difference holds in the hours before the phone's own clock change", () => {
-  // Jest's time zone is fixed, so the phone in California is a process of its own.
-  const script = `require('./src/forecast/zonedTime.ts').getHoursAheadOfPhone(Date.parse('2027-03-14T06:00Z'), 'Europe/Lisbon')`;
-  const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', script], {
-    env: { ...process.env, TZ: 'America/Los_Angeles', FORCE_COLOR: '0' },
-    encoding: 'utf8',
+describe('on a phone in Los Angeles, which skips 02:00 to 03:00 on 14 March 2027', () => {
+  // A test's `process.env` is a copy, and only the original changes the time zone.
+  const { env }: NodeJS.Process = runInThisContext('process');
+  const originalTimeZone = env.TZ;
+
+  beforeAll(() => {
+    setI18n(i18n);
+    env.TZ = 'America/Los_Angeles';
+  });
+  afterAll(() => {
+    env.TZ = originalTimeZone;
   });
 
-  expect(Number(output)).toBe(8);
+  test('02:30 in Lisbon reads as 02:30', async () => {
+    const { result } = await renderHook(() => useZonedFormatter('Europe/Lisbon'));
+
+    expect(result.current.formatTime(Date.parse('2027-03-14T02:30Z'))).toBe('02:30');
+  });
+
+  test.each(['2027-03-14T02:30Z', '2027-03-14T06:00Z'])('Lisbon is 8 hours ahead at %s', (time) => {
+    expect(getHoursAheadOfPhone(Date.parse(time), 'Europe/Lisbon')).toBe(8);
+  });
+});
+
+test('a day whose midnight is skipped starts when the clocks change', () => {
+  const actual = getZonedHour(Date.parse('2027-03-28T12:00Z'), 'Atlantic/Azores', 0);
+
+  expect(actual).toBe(Date.parse('2027-03-28T01:00Z'));
 });

@@ -1,26 +1,34 @@
-import { differenceInCalendarDays, format } from 'date-fns';
-import { toZonedTime } from 'date-fns-tz';
 import { useTranslation } from 'react-i18next';
 
+import { formatUtcDay } from '@/format/time';
 import { useFormatter } from '@/format/useFormatter';
 import { useNow } from '@/format/useNow';
+
+import { getWallClock, getZonedDayIndex } from '../zonedTime';
+
+/** The time of day in `timeZone`, as local fields of a day on which no zone changed its clocks. */
+function getTimeOfDay(time: Date | number, timeZone: string): Date {
+  const wallClock = getWallClock(time, timeZone);
+  return new Date(2020, 0, 1, wallClock.getUTCHours(), wallClock.getUTCMinutes());
+}
 
 /** Formats instants as the clocks and calendars of `timeZone` show them. */
 export function useZonedFormatter(timeZone: string) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const zonedNow = toZonedTime(useNow(), timeZone);
+  const todayIndex = getZonedDayIndex(useNow(), timeZone);
 
-  const getDayOffset = (time: Date | number) =>
-    differenceInCalendarDays(toZonedTime(time, timeZone), zonedNow);
-  const formatTime = (time: Date | number) => formatter.formatTime(toZonedTime(time, timeZone));
-  const formatHour = (time: Date | number) => formatter.formatHour(toZonedTime(time, timeZone));
+  const getDayOffset = (time: Date | number) => getZonedDayIndex(time, timeZone) - todayIndex;
+  const formatTime = (time: Date | number) => formatter.formatTime(getTimeOfDay(time, timeZone));
+  const formatHour = (time: Date | number) => formatter.formatHour(getTimeOfDay(time, timeZone));
+  const formatWeekday = (time: Date | number, pattern: 'EEE' | 'EEEE') =>
+    formatUtcDay(getWallClock(time, timeZone), pattern);
 
   /** "Today", "Tomorrow" or "Monday". */
   function formatDay(time: Date | number): string {
     const dayOffset = getDayOffset(time);
     if (dayOffset === 0) return t('forecast.today');
-    return dayOffset === 1 ? t('forecast.tomorrow') : format(toZonedTime(time, timeZone), 'EEEE');
+    return dayOffset === 1 ? t('forecast.tomorrow') : formatWeekday(time, 'EEEE');
   }
 
   return {
@@ -28,7 +36,7 @@ export function useZonedFormatter(timeZone: string) {
     formatTime,
     formatHour,
     formatDay,
-    formatShortWeekday: (time: Date | number) => format(toZonedTime(time, timeZone), 'EEE'),
+    formatShortWeekday: (time: Date | number) => formatWeekday(time, 'EEE'),
     formatDayAndHour: (time: Date | number) =>
       t('forecast.dayAndHour', { day: formatDay(time), hour: formatHour(time) }),
   };
