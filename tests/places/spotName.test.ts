@@ -15,6 +15,16 @@ test('a spot near a town has its name and distance', async () => {
   });
 });
 
+test('a much larger town names a spot when it is nearly as close as the nearest place', async () => {
+  const actual = await findSpotName(placeIndex, coastline, { lat: 36.945, lon: -122.02 });
+  expect(actual).toMatchObject({ name: 'Santa Cruz' });
+});
+
+test('a small place names a spot when the larger town is clearly farther', async () => {
+  const actual = await findSpotName(placeIndex, coastline, { lat: 36.958, lon: -121.998 });
+  expect(actual).toMatchObject({ name: 'Twin Lakes' });
+});
+
 test.each([
   ['North Pacific Ocean', 40, -150],
   ['South Pacific Ocean', -30, -130],
