@@ -7,12 +7,17 @@ import type { AssetReader } from '@/platform/assets';
 
 const MAX_STATION_DISTANCE_METERS = 50_000;
 
+/** By the asset's source names. The Attributions page has the full credits and their links. */
+const SHORT_CREDITS: Record<string, string> = {
+  'US National Oceanic and Atmospheric Administration': 'NOAA',
+  'TICON-4': 'TICON-4 (CC BY 4.0)',
+  'Kartverket / Norwegian Mapping Authority, Hydrographic Service': 'Kartverket (CC BY 4.0)',
+};
+
 export interface TideStation extends Coordinates {
   name: string;
-  /** Who measured the tide, such as "TICON-4". */
-  source: string;
-  /** The credit that the data's licence asks for. */
-  attribution: string;
+  /** Who measured the tide, with the licence where it asks for a credit. */
+  credit: string;
   /** Abbreviation of the chart datum that levels are measured from, such as MLLW or LAT. */
   datum: string;
   /** Height of mean sea level above `datum`. */
@@ -39,13 +44,12 @@ export function createTideStations(assets: AssetReader): TideStations {
 
       const [lat, lon, name = '', sourceIndex, datum = '', meanLevel, harmonicsIndex, offsets] =
         nearest.item.split('\t');
-      const [source = '', attribution = ''] = sources[Number(sourceIndex)]?.split('\t') ?? [];
+      const [source = ''] = sources[Number(sourceIndex)]?.split('\t') ?? [];
       const station: TideStation = {
         lat: Number(lat),
         lon: Number(lon),
         name,
-        source,
-        attribution,
+        credit: SHORT_CREDITS[source] ?? source,
         datum,
         meanLevelMeters: Number(meanLevel),
         constituents: parseHarmonics(harmonics[Number(harmonicsIndex)] ?? '', constituentNames),

@@ -11,9 +11,13 @@ test('finds the nearest station with its distance and datum', async () => {
   });
 });
 
-test('credits the source of a CC BY station', async () => {
-  const nearest = await tideStations.findNearest({ lat: 48.38, lon: -4.5 });
-  expect(nearest?.item.attribution).toMatch(/TICON-4.*CC BY 4\.0/);
+test.each([
+  ['NOAA', 36.95, -122.02],
+  ['TICON-4 (CC BY 4.0)', 48.38, -4.5],
+  ['Kartverket (CC BY 4.0)', 68.23, 14.56],
+])('credits %s at %d, %d', async (expected, lat, lon) => {
+  const nearest = await tideStations.findNearest({ lat, lon });
+  expect(nearest?.item.credit).toBe(expected);
 });
 
 test('finds a station 45 km away', async () => {

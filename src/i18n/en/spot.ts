@@ -42,6 +42,7 @@ export const spot = {
     low: 'Low',
     next: '{{kind}} at {{time}}',
     station: '{{name}}, {{distance}} away. Heights above {{datum}}.',
+    credit: 'Data: {{credit}}, via Neaps',
   },
   sun: {
     title: 'Daylight',

@@ -33,8 +33,8 @@ export function TideSection({ tides, time, timeZone }: TideProps) {
           datum: station.datum,
         })}
       </Text>
-      <Text variant="footnote" color="secondaryText" style={styles.attribution}>
-        {station.attribution}
+      <Text variant="footnote" color="secondaryText" style={styles.credit}>
+        {t('spot.tide.credit', { credit: station.credit })}
       </Text>
     </Section>
   );
@@ -63,5 +63,5 @@ function ExtremeRow({ extreme, timeZone }: { extreme: TideExtreme; timeZone: str
 
 const styles = StyleSheet.create({
   station: { paddingHorizontal: 14, paddingTop: 6 },
-  attribution: { paddingHorizontal: 14, paddingTop: 2 },
+  credit: { paddingHorizontal: 14, paddingTop: 2 },
 });
