@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { GridCell } from '@/api/types';
 import { useFormatter } from '@/format/useFormatter';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { Scrubber } from '@/ui/Scrubber';
-import { createThemedStyles } from '@/ui/theme';
 import { findClosestStep } from '@/waves/modelTime';
 
 import { getAxisMaxMeters } from '../chartLayout';
@@ -15,11 +14,10 @@ import { useChartLayout } from '../hooks/useChartLayout';
 import { useZonedFormatter } from '../hooks/useZonedFormatter';
 import { ChartDrawing } from './ChartDrawing';
 import type { ForecastProps } from './ForecastCard';
-import { TIME_AXIS_HEIGHT } from './TimeAxis';
+import { SelectedColumnContext } from './LaneCursor';
 
 export function ForecastChart({ steps, selection, surroundings }: ForecastProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatHeight, formatWindSpeed, formatCompassPoint } = useFormatter();
   const { formatDayAndHour } = useZonedFormatter(surroundings.timeZone);
   const [width, setWidth] = useState(0);
@@ -54,31 +52,15 @@ export function ForecastChart({ steps, selection, surroundings }: ForecastProps)
       onWidthChange={setWidth}
       style={styles.chart}
     >
-      <ChartDrawing
-        layout={layout}
-        axisMaxMeters={getAxisMaxMeters(steps)}
-        surroundings={surroundings}
-      />
-      {selectedColumn && (
-        <View style={[styles.cursor, { left: selectedColumn.left, width: selectedColumn.width }]} />
-      )}
+      <SelectedColumnContext value={selectedColumn}>
+        <ChartDrawing
+          layout={layout}
+          axisMaxMeters={getAxisMaxMeters(steps)}
+          surroundings={surroundings}
+        />
+      </SelectedColumnContext>
     </Scrubber>
   );
 }
 
-const useStyles = createThemedStyles((palette) =>
-  StyleSheet.create({
-    chart: { marginHorizontal: 6, userSelect: 'none' },
-    cursor: {
-      position: 'absolute',
-      top: 0,
-      bottom: TIME_AXIS_HEIGHT,
-      // Side borders would cut through the labels, which are wider than a column.
-      borderTopWidth: 3,
-      borderBottomWidth: 3,
-      borderColor: palette.accent,
-      backgroundColor: palette.chartCursor,
-      pointerEvents: 'none',
-    },
-  }),
-);
+const styles = StyleSheet.create({ chart: { marginHorizontal: 6, userSelect: 'none' } });

@@ -10,9 +10,10 @@ import type { ChartLayout } from '../chartLayout';
 import { useZonedFormatter } from '../hooks/useZonedFormatter';
 import { LABEL_HEIGHT, Lane, LaneLabel, LaneText } from './Lane';
 
-const LANE_HEIGHT = 58;
-const CURVE_TOP = LABEL_HEIGHT + 3;
-const CURVE_BOTTOM = LANE_HEIGHT - 5;
+const LANE_HEIGHT = 68;
+const LABEL_GAP = 3;
+const CURVE_TOP = LABEL_HEIGHT + LABEL_GAP;
+const CURVE_BOTTOM = LANE_HEIGHT - LABEL_HEIGHT - LABEL_GAP;
 /** Half the width of a time label, which must not cross the chart's edge. */
 const LABEL_MARGIN = 28;
 
@@ -22,7 +23,7 @@ interface TideLaneProps {
   timeZone: string;
 }
 
-/** The tide curve, with the time of each high and low that has room for it. */
+/** The tide curve, with the time of each high above it and of each low below it. */
 export function TideLane({ layout, prediction, timeZone }: TideLaneProps) {
   const { t } = useTranslation();
   const { accent } = usePalette();
@@ -37,17 +38,17 @@ export function TideLane({ layout, prediction, timeZone }: TideLaneProps) {
   const isOnChart = ({ time }: TideLevel) =>
     time.getTime() >= startTime && time.getTime() <= endTime;
   const curve = prediction.curve.filter(isOnChart);
-  const extremes = prediction.extremes.filter(isOnChart).map(({ time, levelMeters }) => ({
+  const extremes = prediction.extremes.filter(isOnChart).map(({ time, levelMeters, kind }) => ({
+    kind,
     time: time.getTime(),
     x: timeScale(time),
     y: levelScale(levelMeters),
     labelX: Math.max(LABEL_MARGIN, Math.min(width - LABEL_MARGIN, timeScale(time))),
   }));
-  const labeledExtremes = extremes.filter(({ labelX, y }, index) => {
-    const next = extremes[index + 1];
-    return (
-      !next || next.labelX - labelX >= 2 * LABEL_MARGIN || Math.abs(next.y - y) >= LABEL_HEIGHT
-    );
+  // Highs and lows alternate, so only the halves of a double high or low can overlap.
+  const labeledExtremes = extremes.filter(({ labelX }, index) => {
+    const nextOfKind = extremes[index + 2];
+    return !nextOfKind || nextOfKind.labelX - labelX > 2 * LABEL_MARGIN;
   });
   const createArea = area<TideLevel>()
     .x((level) => timeScale(level.time))
@@ -63,8 +64,12 @@ export function TideLane({ layout, prediction, timeZone }: TideLaneProps) {
           <Circle key={time} cx={x} cy={y} r={3} fill={accent} />
         ))}
       </Svg>
-      {labeledExtremes.map(({ time, labelX, y }) => (
-        <LaneLabel key={time} x={labelX} top={y - LABEL_HEIGHT - 4}>
+      {labeledExtremes.map(({ time, kind, labelX, y }) => (
+        <LaneLabel
+          key={time}
+          x={labelX}
+          top={kind === 'high' ? y - LABEL_GAP - LABEL_HEIGHT : y + LABEL_GAP}
+        >
           <LaneText color="text">{formatTime(time)}</LaneText>
         </LaneLabel>
       ))}
