@@ -20,7 +20,7 @@ import { SpotSkeleton } from './SpotSkeleton';
 import { SwellSection } from './SwellSection';
 import { WaveCard } from './WaveCard';
 
-interface SpotContentProps {
+export interface SpotContentProps {
   forecast: SpotForecast;
   selection: ForecastSelection | null;
   surroundings: Surroundings;
