@@ -223,7 +223,8 @@ components:
         code: { $ref: '#/components/schemas/ProblemCode' }
         title: { type: string }
         detail: { type: string }
-        field: { type: string, description: The invalid parameter or property of an `invalid_request`. }
+        field:
+          { type: string, description: The invalid parameter or property of an `invalid_request`. }
     ProblemCode:
       type: string
       description: >-
@@ -254,17 +255,29 @@ components:
       required: [modelAgeSeconds, buoyAgeSeconds, isDatabaseAvailable]
       properties:
         modelAgeSeconds: { type: integer, description: Time since the cycle of the current step. }
-        buoyAgeSeconds: { type: integer, nullable: true, description: Time since the newest observation. }
+        buoyAgeSeconds:
+          { type: integer, nullable: true, description: Time since the newest observation. }
         isDatabaseAvailable: { type: boolean }
     Grid:
       type: object
       required:
-        [validTime, cycleTime, modelName, isSimulated, availableTimes, heightUrl, windUrl, heightTexture, windTexture]
+        [
+          validTime,
+          cycleTime,
+          modelName,
+          isSimulated,
+          availableTimes,
+          heightUrl,
+          windUrl,
+          heightTexture,
+          windTexture,
+        ]
       properties:
         validTime: { type: string, format: date-time }
         cycleTime: { type: string, format: date-time }
         modelName: { type: string }
-        isSimulated: { type: boolean, description: True when the values are not a current NOAA forecast. }
+        isSimulated:
+          { type: boolean, description: True when the values are not a current NOAA forecast. }
         availableTimes:
           type: array
           description: The valid time of every published step, oldest first.
@@ -301,8 +314,20 @@ components:
         lon: { $ref: '#/components/schemas/Longitude' }
         validTime: { type: string, format: date-time }
         hs: { type: number, format: double, description: Combined significant wave height. }
-        tp: { type: number, format: double, nullable: true, description: Peak period; null on a flat sea. }
-        dir: { type: number, format: double, nullable: true, description: Peak direction; null on a flat sea. }
+        tp:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            description: Peak period; null on a flat sea.,
+          }
+        dir:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            description: Peak direction; null on a flat sea.,
+          }
         windSpeed: { type: number, format: double }
         windDir: { type: number, format: double }
         windGust: { type: number, format: double, nullable: true }
@@ -340,7 +365,8 @@ components:
         name: { type: string, description: A display name; the id when the station has none. }
         lat: { $ref: '#/components/schemas/Latitude' }
         lon: { $ref: '#/components/schemas/Longitude' }
-        lastObsTime: { type: string, format: date-time, description: The time of the newest wave sample. }
+        lastObsTime:
+          { type: string, format: date-time, description: The time of the newest wave sample. }
         isStale: { type: boolean, description: True when `lastObsTime` is more than 3 hours old. }
         latestObservation: { $ref: '#/components/schemas/BuoyObservation' }
         modelHs:
@@ -353,14 +379,23 @@ components:
       description: >-
         In `latestObservation`, `time` is `lastObsTime` and each field holds its newest value, or null when
         that is over 3 hours older.
-      required: [buoyId, time, wvht, dpd, mwd, wtmp, atmp, wspd, wdir, gst, swh, swp, swd, wwh, wwp, wwd]
+      required:
+        [buoyId, time, wvht, dpd, mwd, wtmp, atmp, wspd, wdir, gst, swh, swp, swd, wwh, wwp, wwd]
       properties:
         buoyId: { type: string }
         time: { type: string, format: date-time }
-        wvht: { type: number, format: double, nullable: true, description: Significant wave height. }
+        wvht:
+          { type: number, format: double, nullable: true, description: Significant wave height. }
         dpd: { type: number, format: double, nullable: true, description: Peak period. }
-        mwd: { type: number, format: double, nullable: true, description: Direction at the peak period. }
-        wtmp: { type: number, format: double, nullable: true, description: Water temperature in °C. }
+        mwd:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            description: Direction at the peak period.,
+          }
+        wtmp:
+          { type: number, format: double, nullable: true, description: Water temperature in °C. }
         atmp: { type: number, format: double, nullable: true, description: Air temperature in °C. }
         wspd: { type: number, format: double, nullable: true, description: Wind speed. }
         wdir: { type: number, format: double, nullable: true, description: Wind direction. }
@@ -410,8 +445,10 @@ components:
       properties:
         lat: { $ref: '#/components/schemas/Latitude' }
         lon: { $ref: '#/components/schemas/Longitude' }
-        accuracyMeters: { type: number, format: double, minimum: 0, description: Over 100 gets `low_accuracy`. }
-        fixAgeSeconds: { type: number, format: double, minimum: 0, description: Over 900 gets `stale_fix`. }
+        accuracyMeters:
+          { type: number, format: double, minimum: 0, description: Over 100 gets `low_accuracy`. }
+        fixAgeSeconds:
+          { type: number, format: double, minimum: 0, description: Over 900 gets `stale_fix`. }
         deviceKey: { type: string, minLength: 32, maxLength: 128 }
         size: { $ref: '#/components/schemas/ReportSize' }
         surface: { $ref: '#/components/schemas/ReportSurface' }
@@ -424,10 +461,12 @@ components:
             Links, email addresses and control characters are removed. What remains may have 140 characters,
             counted as grapheme clusters.
         id: { type: string, format: uuid, description: Generated when absent. }
-        deleteToken: { type: string, minLength: 32, maxLength: 128, description: Generated when absent. }
+        deleteToken:
+          { type: string, minLength: 32, maxLength: 128, description: Generated when absent. }
     Report:
       type: object
-      required: [id, cellLat, cellLon, createdAt, expiresAt, size, surface, shape, crowd, note, weather]
+      required:
+        [id, cellLat, cellLon, createdAt, expiresAt, size, surface, shape, crowd, note, weather]
       properties:
         id: { type: string, format: uuid }
         cellLat: { $ref: '#/components/schemas/Latitude' }
