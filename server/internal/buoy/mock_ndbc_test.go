@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"compress/gzip"
 	"fmt"
-	"net"
 	"net/http"
 	"net/http/httptest"
 	"path"
@@ -81,24 +80,27 @@ type mockNDBC struct {
 	// overrides replaces the response to every path that contains the key.
 	overrides map[string]http.HandlerFunc
 
-	mutex           sync.Mutex
-	requestedPaths  []string
-	sentByteCount   int
-	connectionCount int
+	mutex          sync.Mutex
+	requestedPaths []string
+	sentByteCount  int
+	// Each request in progress occupies one HTTP/1.1 connection.
+	activeRequestCount, maxActiveRequestCount int
 }
 
 func startMockNDBC(t *testing.T, clock *testClock, stations []mockStation) *mockNDBC {
 	t.Helper()
 	mock := &mockNDBC{clock: clock, stations: stations, historyDuration: 96 * time.Hour, overrides: map[string]http.HandlerFunc{}}
-	server := httptest.NewUnstartedServer(mock)
-	server.Config.ConnState = func(_ net.Conn, state http.ConnState) {
+	addActiveRequests := func(count int) {
 		mock.mutex.Lock()
 		defer mock.mutex.Unlock()
-		if state == http.StateNew {
-			mock.connectionCount++
-		}
+		mock.activeRequestCount += count
+		mock.maxActiveRequestCount = max(mock.maxActiveRequestCount, mock.activeRequestCount)
 	}
-	server.Start()
+	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		addActiveRequests(1)
+		defer addActiveRequests(-1)
+		mock.ServeHTTP(writer, request)
+	}))
 	t.Cleanup(server.Close)
 	mock.url = server.URL
 	return mock

@@ -243,5 +243,5 @@ func TestSteadyPollingStaysWithinTheTrafficLimits(t *testing.T) {
 	t.Logf("%d requests and %d bytes in one hour", len(fixture.mock.requestedPaths), fixture.mock.sentByteCount)
 	assert.Equal(t, addMinutes(50), fixture.listBuoys()[299].Latest.Time)
 	assert.LessOrEqual(t, fixture.mock.sentByteCount, 3_000_000)
-	assert.LessOrEqual(t, fixture.mock.connectionCount, 4)
+	assert.LessOrEqual(t, fixture.mock.maxActiveRequestCount, 4)
 }
