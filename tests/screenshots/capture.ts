@@ -34,3 +34,20 @@ export function defineScreenshot(name: string, arrange: (app: App) => Promise<vo
     }
   });
 }
+
+export function disableWebGl(app: App) {
+  return app.page.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (type, options) {
+      return type === 'webgl2' ? null : getContext.call(this, type, options);
+    };
+  });
+}
+
+/** Declares a state that hides the whole map, and skips the map's slow software rendering. */
+export function defineModalScreenshot(name: string, arrange: (app: App) => Promise<void>) {
+  defineScreenshot(name, async (app) => {
+    await disableWebGl(app);
+    await arrange(app);
+  });
+}

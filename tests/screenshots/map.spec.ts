@@ -1,6 +1,6 @@
 import { LOCATION_PRESETS } from '../../dev/preview/controls';
 import { expect } from '../e2e/support/app';
-import { defineScreenshot } from './capture';
+import { defineScreenshot, disableWebGl } from './capture';
 
 const PACIFIC = { lat: 30, lon: -145, zoom: 1.8 };
 const ATLANTIC = { lat: 40, lon: -35, zoom: 1.8 };
@@ -50,12 +50,7 @@ defineScreenshot('map-location-denied', async (app) => {
 });
 
 defineScreenshot('map-without-webgl', async (app) => {
-  await app.page.addInitScript(() => {
-    const { getContext } = HTMLCanvasElement.prototype;
-    HTMLCanvasElement.prototype.getContext = function (type, options) {
-      return type === 'webgl2' ? null : getContext.call(this, type, options);
-    };
-  });
+  await disableWebGl(app);
   await app.launch();
   await expect(app.page.getByText('This phone can’t draw the map')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import type { Subject } from '@/saved/subject';
 
 import { expect, type App, type LaunchOptions } from '../e2e/support/app';
-import { defineScreenshot } from './capture';
+import { defineModalScreenshot } from './capture';
 
 const SAVED: Subject[] = [
   { kind: 'spot', lat: 36.945, lon: -122.02, name: 'The Lane' },
@@ -30,29 +30,29 @@ async function launchWithForecasts(app: App) {
   await expect(app.page.getByText(/Open water/).first()).toBeVisible();
 }
 
-defineScreenshot('search-first-run', async (app) => {
+defineModalScreenshot('search-first-run', async (app) => {
   await app.launch('/search');
   await expect(app.page.getByText('Your spots at a glance')).toBeVisible();
 });
 
-defineScreenshot('search-saved', launchWithForecasts);
+defineModalScreenshot('search-saved', launchWithForecasts);
 
-defineScreenshot('search-saved-editing', async (app) => {
+defineModalScreenshot('search-saved-editing', async (app) => {
   await launchWithSubjects(app);
   await app.getButton('Rename or remove saved spots').click();
 });
 
-defineScreenshot('search-saved-loading', async (app) => {
+defineModalScreenshot('search-saved-loading', async (app) => {
   await app.page.route(/api\/(forecast|buoys)/, () => {});
   await launchWithSubjects(app);
 });
 
-defineScreenshot('search-saved-offline', async (app) => {
+defineModalScreenshot('search-saved-offline', async (app) => {
   await launchWithForecasts(app);
   await app.setControls({ isOnline: false });
 });
 
-defineScreenshot('search-saved-unavailable', async (app) => {
+defineModalScreenshot('search-saved-unavailable', async (app) => {
   await launchWithSubjects(app, { controls: { isOnline: false } });
   await expect(app.page.getByText('Loading forecast…')).toHaveCount(0);
 });
@@ -63,7 +63,7 @@ for (const [name, query, expectedText] of [
   ['search-invalid-coordinates', '-122.03, 36.95', 'Check those coordinates'],
   ['search-no-results', 'Steamer Lane', 'No results for “Steamer Lane”'],
 ] as const) {
-  defineScreenshot(name, async (app) => {
+  defineModalScreenshot(name, async (app) => {
     await app.launch('/search');
     await app.page.getByRole('searchbox').fill(query);
     await expect(app.page.getByText(expectedText, { exact: true })).toBeVisible();
