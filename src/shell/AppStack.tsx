@@ -2,6 +2,7 @@ import { useSegments, type NativeStackNavigationOptions } from 'expo-router';
 import type { SheetCommands } from 'react-native-screens';
 
 import { useServices } from '@/platform/services';
+import { useShareSheetLayout } from '@/share/hooks/useShareSheetLayout';
 import { FULL_SHEET, HALF_SHEET, MODAL, TASK_SHEET } from '@/ui/presentation';
 import { RouteFrame } from '@/ui/RouteFrame';
 import { usePalette } from '@/ui/theme';
@@ -14,7 +15,6 @@ const OVERLAY_ROUTES: Record<string, NativeStackNavigationOptions> = {
   'near-you': FULL_SHEET,
   logbook: FULL_SHEET,
   search: MODAL,
-  'share/[subject]': TASK_SHEET,
   settings: MODAL,
   'about/[page]': MODAL,
   '+not-found': HALF_SHEET,
@@ -29,6 +29,11 @@ const LOWERING_PROPS = {
 export function AppStack() {
   const { Stack } = useServices();
   const { sheet } = usePalette();
+  const shareDetent = useShareSheetLayout().detent;
+  const routes = {
+    ...OVERLAY_ROUTES,
+    'share/[subject]': { ...TASK_SHEET, sheetAllowedDetents: [shareDetent] },
+  };
   const focusedRouteName = useSegments().join('/');
   const isDetailFocused = OVERLAY_ROUTES[focusedRouteName] === HALF_SHEET;
 
@@ -40,7 +45,7 @@ export function AppStack() {
       )}
     >
       <Stack.Screen name="index" />
-      {Object.entries(OVERLAY_ROUTES).map(([name, options]) => {
+      {Object.entries(routes).map(([name, options]) => {
         const isLowered = isDetailFocused && name !== focusedRouteName && options !== MODAL;
         const nativeProps = isLowered ? LOWERING_PROPS : undefined;
         return (

@@ -20,10 +20,12 @@ export const FULL_SHEET: NativeStackNavigationOptions = {
   sheetInitialDetentIndex: 1,
 };
 
-/** A sheet of one height that dims what is under it. On Android a modal would detach the map page. */
+/**
+ * A sheet that dims what is under it, with one detent that its route sets. On Android a modal would
+ * detach the map page.
+ */
 export const TASK_SHEET: NativeStackNavigationOptions = {
   ...HALF_SHEET,
-  sheetAllowedDetents: [FULL_DETENT],
   sheetLargestUndimmedDetentIndex: 'none',
 };
 

@@ -1,16 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FULL_DETENT } from '@/ui/presentation';
 import { createThemedStyles, SCREEN_MARGIN } from '@/ui/theme';
 
 import { CARD_SIZE, toPoints } from '../cardLayout';
+import { useShareSheetLayout } from '../hooks/useShareSheetLayout';
 
 const CARD_WIDTH = toPoints(CARD_SIZE.widthPixels);
 const CARD_HEIGHT = toPoints(CARD_SIZE.heightPixels);
-/** The sheet's header, note, button and margins at the default text size. */
-const CONTROLS_HEIGHT = 184;
 const NOTICE_HEIGHT = 64;
 
 interface PreviewFrameProps {
@@ -23,10 +20,9 @@ interface PreviewFrameProps {
 export function PreviewFrame({ label, hasNotice = false, children }: PreviewFrameProps) {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const { previewHeight } = useShareSheetLayout();
   const [availableWidth, setAvailableWidth] = useState(window.width - 2 * SCREEN_MARGIN);
-  const sheetHeight = FULL_DETENT * (window.height - insets.top) - insets.bottom;
-  const availableHeight = sheetHeight - CONTROLS_HEIGHT - (hasNotice ? NOTICE_HEIGHT : 0);
+  const availableHeight = previewHeight - (hasNotice ? NOTICE_HEIGHT : 0);
   const scale = Math.min(availableWidth / CARD_WIDTH, availableHeight / CARD_HEIGHT);
 
   return (

@@ -1,0 +1,25 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FULL_DETENT } from '@/ui/presentation';
+import { SCREEN_MARGIN, useIsLargeText } from '@/ui/theme';
+
+import { CARD_SIZE } from '../cardLayout';
+
+/** The sheet's header, note, button and margins. */
+const CONTROLS_HEIGHT = 184;
+const LARGE_TEXT_CONTROLS_HEIGHT = 216;
+
+/** The detent that just fits the card at full width, and the height that it leaves for the card. */
+export function useShareSheetLayout(): { detent: number; previewHeight: number } {
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const controlsHeight =
+    (useIsLargeText() ? LARGE_TEXT_CONTROLS_HEIGHT : CONTROLS_HEIGHT) + insets.bottom;
+  const screenHeight = window.height - insets.top;
+  const fullWidthHeight =
+    ((window.width - 2 * SCREEN_MARGIN) * CARD_SIZE.heightPixels) / CARD_SIZE.widthPixels;
+  const previewHeight = Math.min(fullWidthHeight, FULL_DETENT * screenHeight - controlsHeight);
+
+  return { detent: (previewHeight + controlsHeight) / screenHeight, previewHeight };
+}
