@@ -19,7 +19,7 @@ const useStyles = createThemedStyles((palette) =>
     shape: { borderRadius: ROUND_RADIUS },
     solid: {
       backgroundColor: palette.floatingSurface,
-      boxShadow: `0 0 0 0.5px ${palette.floatingBorder}, 0 4px 14px ${palette.shadow}`,
+      boxShadow: `0 0 0 1px ${palette.floatingBorder}, 0 4px 14px ${palette.shadow}`,
     },
   }),
 );

@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
   title: string;
   subtitle?: string;
-  /** A small line under the row that qualifies its value. It runs under `trailing` too. */
+  /** A small line under `trailing` that qualifies its value. */
   note?: string;
   /** What a screen reader says; by default the title and subtitle. */
   label?: string;
@@ -49,7 +49,11 @@ export function ListRow({
         {!trailing && onPress && <Icon name="chevron" size={18} color="secondaryText" />}
       </View>
       {note !== undefined && (
-        <Text variant="note" color="secondaryText" style={styles.note}>
+        <Text
+          variant="note"
+          color="secondaryText"
+          style={isLargeText ? styles.stackedNote : styles.note}
+        >
           {note}
         </Text>
       )}
@@ -78,8 +82,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  note: { textAlign: 'right', marginBottom: -3 },
   // Aligned with the title of a row that has a leading badge.
-  note: { marginLeft: 46, marginTop: 1 },
+  stackedNote: { marginLeft: 46, marginTop: 4 },
   texts: { flex: 1 },
   stackedTrailing: { alignSelf: 'flex-start', marginTop: 6 },
 });

@@ -4,6 +4,8 @@ import { Button } from './Button';
 import { IconBadge } from './IconBadge';
 import type { IconName } from './icons';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface StateMessageProps {
   icon: IconName;
@@ -14,14 +16,21 @@ interface StateMessageProps {
 
 /** An empty or error state: an icon, what happened, and what to do next. */
 export function StateMessage({ icon, title, message, action }: StateMessageProps) {
+  // Where space is short the icon gives way, so that the action stays inside a half sheet.
+  const isCompact = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
   return (
-    <View aria-live="polite" style={styles.container}>
-      <IconBadge icon={icon} size={56} />
+    <View aria-live="polite" style={[styles.container, isCompact && styles.compactContainer]}>
+      {!isLargeText && (
+        <View style={styles.icon}>
+          <IconBadge icon={icon} size={isCompact ? 44 : 56} />
+        </View>
+      )}
       <Text variant="headline" style={styles.title}>
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="secondaryText" style={styles.message}>
+        <Text color="secondaryText" style={[styles.message, !isLargeText && styles.narrowMessage]}>
           {message}
         </Text>
       )}
@@ -32,7 +41,10 @@ export function StateMessage({ icon, title, message, action }: StateMessageProps
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', paddingHorizontal: 16, paddingVertical: 20 },
-  title: { marginTop: 14, textAlign: 'center' },
+  compactContainer: { paddingTop: 4 },
+  icon: { marginBottom: 12 },
+  title: { textAlign: 'center' },
   message: { marginTop: 4, textAlign: 'center' },
+  narrowMessage: { maxWidth: 272 },
   action: { marginTop: 18, minWidth: 168, minHeight: 48 },
 });

@@ -16,10 +16,10 @@ export function ObservationAge({ buoy }: { buoy: Buoy }) {
   return (
     <View accessible style={styles.row}>
       {buoy.isStale && <Badge text={t('buoys.stale')} color="warning" />}
-      <Text variant="label" color="secondaryText" style={styles.age}>
+      <Text maxScale={1.5} variant="label" color="secondaryText" style={styles.age}>
         {t('buoys.detail.observed', { age: formatAge(date, now) })}
       </Text>
-      <Text variant="caption" color="secondaryText">
+      <Text maxScale={1.5} variant="caption" color="secondaryText">
         {formatTimestamp(date, now)}
       </Text>
     </View>

@@ -11,10 +11,9 @@ export function ObservationTiles({ observation }: { observation: BuoyObservation
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatHeight, formatPeriod, formatTemperature, formatWindSpeed } = formatter;
+  const isCompact = useIsCompactWidth();
   // The degrees do not fit on a narrow tile's line.
-  const formatDirection = useIsCompactWidth()
-    ? formatter.formatCompassPoint
-    : formatter.formatDirection;
+  const formatDirection = isCompact ? formatter.formatCompassPoint : formatter.formatDirection;
   const { wvht, dpd, mwd, wspd, wdir, gst, wtmp, atmp } = observation;
 
   function describeWaves(form: keyof Phrase): string {
@@ -30,7 +29,7 @@ export function ObservationTiles({ observation }: { observation: BuoyObservation
     const direction = formatDirection(wdir)[form];
     if (gst === null) return t('waves.from', { direction });
     const speed = formatWindSpeed(gst)[form === 'text' ? 'value' : form];
-    return `${direction} · ${t('buoys.detail.gusts', { speed })}`;
+    return [direction, t('buoys.detail.gusts', { speed })].join(isCompact ? '\n' : ' · ');
   }
 
   return (

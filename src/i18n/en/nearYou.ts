@@ -6,7 +6,7 @@ export const nearYou = {
   waters: 'Waters',
   buoys: 'Buoys',
   noModelData: 'No model data',
-  farFromCoast: 'You’re far from the coast. The closest water is {{distance}} away.',
+  farFromCoast: 'You’re far from the coast.\nThe closest water is {{distance}} away.',
   cachedHeights: {
     offline: 'Offline – wave heights are for {{time}}',
     server: 'Can’t refresh – wave heights are for {{time}}',
