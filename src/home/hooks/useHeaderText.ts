@@ -1,10 +1,12 @@
 import { format } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '@/api/connectivity';
 import type { Grid } from '@/api/types';
 import { formatUtcDay, formatUtcTime } from '@/format/time';
 import { useFormatter } from '@/format/useFormatter';
 import { useNow } from '@/format/useNow';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 import type { WaveLayerState } from '@/waves/hooks/useWaveLayer';
 import { isStepOutdated } from '@/waves/modelTime';
 
@@ -20,11 +22,13 @@ export function useHeaderText({ layer, currentGridQuery, error }: WaveLayerState
   const { t } = useTranslation();
   const { formatHour } = useFormatter();
   const now = useNow();
+  const isOnline = useIsOnline();
+  const isCompact = useIsCompactWidth();
 
   if (!layer) {
     return {
       title: t('map.header.appName'),
-      subtitle: t(error ? 'map.header.noData' : 'map.header.loading'),
+      subtitle: t(error || !isOnline ? 'map.header.noData' : 'map.header.loading'),
     };
   }
 
@@ -32,11 +36,12 @@ export function useHeaderText({ layer, currentGridQuery, error }: WaveLayerState
   const tense = getTense(layer.grid, currentGridQuery.data, now);
   const dayPattern = tense === 'past' ? 'MMM d' : 'EEE';
   const addDay = (day: string, time: string) => (tense === 'now' ? time : `${day} ${time}`);
+  const subtitleKey = isCompact && tense === 'forecast' ? 'shortForecast' : tense;
   return {
     title: t('map.header.valid', {
       time: addDay(formatUtcDay(date, dayPattern), formatUtcTime(date)),
     }),
-    subtitle: t(`map.header.${tense}`, {
+    subtitle: t(`map.header.${subtitleKey}`, {
       time: addDay(format(date, dayPattern), formatHour(date)),
     }),
   };

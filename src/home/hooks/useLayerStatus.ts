@@ -27,8 +27,8 @@ export function useLayerStatus({
   const cachedDataMessage = useCachedDataMessage(currentGridQuery);
 
   if (!layer) {
-    if (!error) return null;
     if (!isOnline) return { icon: 'offline', text: t('map.status.offlineWithoutData') };
+    if (!error) return null;
     if (hasProblemCode(error, 'no_grid')) return { icon: 'clock', text: t('map.status.noGrid') };
     return { icon: 'offline', text: t('map.status.serverWithoutData') };
   }

@@ -5,6 +5,7 @@ export const map = {
     valid: 'Valid {{time}} UTC',
     now: 'Now · {{time}} your time',
     forecast: 'Forecast · {{time}} your time',
+    shortForecast: 'Forecast · {{time}}',
     past: '{{time}} your time',
     loading: 'Loading the waves…',
     noData: 'No wave data yet',

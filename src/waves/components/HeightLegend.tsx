@@ -5,6 +5,7 @@ import { useFormatter } from '@/format/useFormatter';
 import { updateSettings, useSettings } from '@/settings/settingsStore';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import { MAX_SCALE_METERS } from '../heightScale';
 import { getLegendLabels } from '../legendAxis';
@@ -17,6 +18,8 @@ export function HeightLegend() {
   const { units } = useSettings();
   const { displayUnits, formatHeight } = useFormatter();
   const { innerTicks, maximumLabel } = getLegendLabels(displayUnits.height);
+  // On a narrow scale "0.5" and "1" would run together.
+  const ticks = useIsCompactWidth() ? innerTicks.filter(({ value }) => value >= 1) : innerTicks;
 
   return (
     <View style={styles.legend}>
@@ -30,7 +33,7 @@ export function HeightLegend() {
           <Text variant="caption" maxScale={1}>
             0
           </Text>
-          {innerTicks.map(({ value, fraction }) => (
+          {ticks.map(({ value, fraction }) => (
             <Text
               key={value}
               variant="caption"
