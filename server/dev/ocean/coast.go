@@ -8,7 +8,7 @@ import (
 	"math"
 )
 
-// landMaskPNG is white where the model has water. It derives from OpenStreetMap's coastline (ODbL).
+// landMaskPNG is white where the model has water. genmask derives it from OpenStreetMap's coastline (ODbL).
 //
 //go:embed landmask.png
 var landMaskPNG []byte
