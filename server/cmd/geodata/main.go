@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"log/slog"
 	"os"
+	"path/filepath"
 
 	"offing/server/internal/geodata"
 )
@@ -33,6 +34,12 @@ func run(ctx context.Context, arguments []string, databaseURL string, logger *sl
 	}
 	if databaseURL == "" {
 		return errors.New("environment variable DATABASE_URL is required")
+	}
+	// The build takes many minutes, so a wrong output path is reported before it.
+	for _, outputPath := range []string{options.shorelinePath, options.basemapPath} {
+		if _, err := os.Stat(filepath.Dir(outputPath)); err != nil {
+			return fmt.Errorf("check directory of %s: %w", outputPath, err)
+		}
 	}
 	output, err := geodata.Build(ctx, databaseURL, options.sources, logger)
 	if err != nil {
