@@ -1,7 +1,6 @@
 // Generates assets/geodata/sea-names.tsv. Needs GDAL's command-line tools.
 // Usage: npx tsx scripts/geodata/seas.ts DIRECTORY
-// DIRECTORY holds Natural Earth's 1:10m physical shapefiles, for example
-// share/cartopy/shapefiles/natural_earth/physical of conda-forge's cartopy_offlinedata 0.25.0.
+// DIRECTORY holds Natural Earth's 1:10m physical shapefiles. See docs/data-sources.md.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
