@@ -36,7 +36,7 @@ function resolveTap(basemap: Basemap, screenPoint: ScreenPoint): PageMessage | n
   if (marker?.reportIds) return { type: 'reportsTapped', ids: JSON.parse(marker.reportIds) };
 
   const { lat, lon } = toCoordinates(vector);
-  const [surface] = queryLayers(map, ['land', 'estuary', 'lake'], screenPoint, 0, 0);
+  const [surface] = queryLayers(map, ['land', 'lake'], screenPoint, 0, 0);
   return {
     type: 'pointTapped',
     point: { lat, lon: wrapLongitude(lon) },

@@ -13,7 +13,7 @@ import {
 import { createAreaLayers, SYMBOL_LAYERS } from '../markers/markerLayers';
 import { BASEMAP_KEY } from './AppBasemapSource';
 import { BASEMAP_SOURCE_ID, createLabelLayers, createSurfaceLayers } from './basemapLayers';
-import { createInversionLayer } from './landMask';
+import { createLandColorLayer } from './landColorLayer';
 
 const MIN_ZOOM = 0.9;
 const MAX_ZOOM = 13;
@@ -79,15 +79,14 @@ export class Basemap {
       projection: this.getProjection(),
       colorScheme: this.scene.colorScheme,
     });
-    this.map.addLayer(createInversionLayer('waterMask', getState), 'estuary');
-    this.map.addLayer(createInversionLayer('landMask', getState), 'lake');
+    this.map.addLayer(createLandColorLayer(getState), 'lake');
     this.applyChanges(initialScene);
   }
 
   private applyChanges(previous: MapScene): void {
     const { scene } = this;
     if (scene.colorScheme !== previous.colorScheme) {
-      // MapLibre applies the difference between the styles and keeps the custom layers.
+      // MapLibre applies the difference between the styles and keeps the custom layer.
       this.map.setStyle(this.createStyle());
       return;
     }

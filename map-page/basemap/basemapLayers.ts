@@ -7,9 +7,12 @@ import { getIconId } from '../markers/icons';
 
 export const BASEMAP_SOURCE_ID = 'basemap';
 
-/** Sea names lie on the wave colours, which are the same in both colour schemes. */
-const SEA_LABEL_COLOR = 'rgba(255, 255, 255, 0.92)';
-const SEA_LABEL_HALO_COLOR = 'rgba(8, 36, 72, 0.62)';
+/**
+ * Sea names lie on the wave colours, which are the same in both colour schemes, or on water without
+ * data. That is pale in the light scheme, where only the halo gives the text its contrast.
+ */
+const SEA_LABEL_COLOR = '#FFFFFF';
+const SEA_LABEL_HALO_COLOR = 'rgba(16, 48, 88, 0.9)';
 
 /** On a smaller globe, labels near the horizon would hang into space. */
 const LABEL_MIN_ZOOM = 2;
@@ -19,9 +22,8 @@ const selectSourceLayer = (id: string) => ({ id, source: BASEMAP_SOURCE_ID, 'sou
 export function createSurfaceLayers(colorScheme: ColorScheme): LayerSpecification[] {
   const palette = palettes[colorScheme];
   return [
-    // These two are masks: landMask.ts supplies the colour.
+    // This is a mask: landColorLayer.ts supplies the colour.
     { ...selectSourceLayer('land'), type: 'fill' },
-    { ...selectSourceLayer('estuary'), type: 'fill' },
     {
       ...selectSourceLayer('lake'),
       type: 'fill',
@@ -52,8 +54,7 @@ export function createLabelLayers(colorScheme: ColorScheme): LayerSpecification[
       paint: {
         'text-color': SEA_LABEL_COLOR,
         'text-halo-color': SEA_LABEL_HALO_COLOR,
-        'text-halo-width': 1,
-        'text-halo-blur': 1,
+        'text-halo-width': 1.3,
       },
     }),
     createLabelLayer('place', {

@@ -9,11 +9,11 @@ const ZOOM = 8;
 export const TILES_PER_AXIS = 2 ** ZOOM;
 const CACHED_TILE_COUNT = 16;
 
-export const Surface = { sea: 0, land: 1, lake: 2, estuary: 3 } as const;
+export const Surface = { sea: 0, land: 1, lake: 2 } as const;
 export type SurfaceCode = (typeof Surface)[keyof typeof Surface];
 
-/** The map's drawing order: lakes and estuaries cover the land. */
-const LAYER_NAMES = ['land', 'lake', 'estuary'] as const;
+/** The map's drawing order: lakes cover the land. */
+const LAYER_NAMES = ['land', 'lake'] as const;
 
 type Ring = { x: number; y: number }[];
 

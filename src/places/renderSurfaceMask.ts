@@ -16,7 +16,7 @@ interface TilePlacement {
 
 /**
  * Draws the basemap around `center` into a square raster. A raster hides what would be false
- * shorelines in the polygons: tile edges, the antimeridian, and land edges under an estuary.
+ * shorelines in the polygons: tile edges and the antimeridian.
  */
 export async function renderSurfaceMask(
   loadTile: TileLoader,

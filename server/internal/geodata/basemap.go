@@ -13,14 +13,11 @@ const (
 	maxLabelZoom = 13
 )
 
-// The estuary layer has no features, since harbours are cut out of the land. MapLibre refuses a style that names
-// an undeclared layer.
 const basemapMetadata = `{
 	"name": "basemap",
 	"attribution": "© OpenStreetMap contributors, GSHHG, GeoNames, Natural Earth",
 	"vector_layers": [
 		{"id": "land", "fields": {}},
-		{"id": "estuary", "fields": {}},
 		{"id": "lake", "fields": {}},
 		{"id": "border", "fields": {}},
 		{"id": "place", "fields": {"name": "String", "min_zoom": "Number", "rank": "Number"}},

@@ -1,4 +1,5 @@
--- Turns the disputed land of harbour_search.sql into harbours. Distances are in degrees; 0.001 is about 110 m.
+-- Turns the land that only OpenStreetMap has (harbour_search.sql) into harbours.
+-- Distances are in degrees; 0.001 is about 110 m.
 
 -- Within 450 m of the sea the sources mostly disagree because GSHHG is displaced, so only the interior is judged.
 CREATE TABLE harbour_interior AS
@@ -6,7 +7,7 @@ WITH candidate AS MATERIALIZED (
     SELECT id, outline.geom AS outline, interior.geom AS interior
     FROM comparison,
         LATERAL (SELECT ST_Buffer(ST_Simplify(sea, 0.0005, true), 0.004, 2) AS geom OFFSET 0) AS coastal_strip,
-        LATERAL (SELECT geom FROM ST_Dump(disputed_land) WHERE ST_Area(geom) > 0.00002) AS outline,
+        LATERAL (SELECT geom FROM ST_Dump(osm_only_land) WHERE ST_Area(geom) > 0.00002) AS outline,
         ST_Dump(ST_Difference(outline.geom, coastal_strip.geom)) AS interior
     WHERE ST_Area(interior.geom) > 0.00002
 )

@@ -42,7 +42,7 @@ SELECT (ST_Dump(ST_Union(ST_Buffer(ST_Simplify(geom, 0.002, true), 0.05, 2)))).g
 
 CREATE TABLE comparison AS
 SELECT row_number() OVER () AS id,
-    ST_Difference(osm.geom, coalesce(gshhg.geom, 'SRID=4326;POLYGON EMPTY')) AS disputed_land,
+    ST_Difference(osm.geom, coalesce(gshhg.geom, 'SRID=4326;POLYGON EMPTY')) AS osm_only_land,
     ST_Difference(search_area.geom, osm.geom) AS sea
 FROM search_area,
     LATERAL (SELECT ST_Union(geom) AS geom FROM osm_land_piece WHERE ST_Intersects(search_area.geom, geom)) AS nearby_osm,

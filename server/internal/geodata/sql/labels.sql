@@ -51,6 +51,6 @@ SELECT 'place', name,
 FROM town
     CROSS JOIN LATERAL (SELECT greatest(round(15 - 2 * log(population + 100)), 0) AS size_class) AS size
     LEFT JOIN LATERAL (
-        SELECT rival.geom <-> town.geom AS distance FROM town AS rival
-        WHERE rival.priority < town.priority ORDER BY distance LIMIT 1
+        SELECT other_town.geom <-> town.geom AS distance FROM town AS other_town
+        WHERE other_town.priority < town.priority ORDER BY distance LIMIT 1
     ) AS nearest ON true;

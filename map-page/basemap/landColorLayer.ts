@@ -25,18 +25,15 @@ void main() {
 `;
 
 /**
- * Returns a layer that clears what is drawn so far and paints the rest in the land colour.
- *
- * The basemap's land polygons include estuaries, and a fill layer cannot erase. Drawing the land,
- * inverting, drawing the estuaries and inverting again leaves them transparent, like the sea.
+ * Returns a layer that repaints what is drawn so far in the land colour. Unlike a fill layer, it
+ * gives the land the same haze near the horizon as the water.
  */
-export function createInversionLayer(
-  id: string,
+export function createLandColorLayer(
   getState: () => { projection: Projection; colorScheme: ColorScheme },
 ): CustomLayerInterface {
   let program: Program | undefined;
   return {
-    id,
+    id: 'landColor',
     type: 'custom',
     render(gl) {
       const { projection, colorScheme } = getState();
@@ -45,7 +42,7 @@ export function createInversionLayer(
       setProjectionUniforms(program, projection);
       setAtmosphereUniforms(program, colorScheme);
       setColorUniform(program, 'u_landColor', palettes[colorScheme].mapLand);
-      gl.blendFunc(gl.ONE_MINUS_DST_ALPHA, gl.ZERO);
+      gl.blendFunc(gl.DST_ALPHA, gl.ZERO);
       gl.drawArrays(gl.TRIANGLES, 0, 3);
     },
   };
