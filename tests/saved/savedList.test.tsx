@@ -197,7 +197,7 @@ describe('background refresh', () => {
     // The refresh of the buoy list is the write that starts an eviction.
     await advanceTime(11 * 60_000);
 
-    phone.setOnline(false);
+    await act(async () => phone.setOnline(false));
     await launchApp(phone, '/search');
 
     expect(await screen.findByRole('button', { name: /^Canyon, 1.8 meters/ })).toBeOnTheScreen();

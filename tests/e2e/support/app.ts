@@ -54,7 +54,7 @@ export class App {
       ([key, values]) => {
         localStorage.setItem(
           key,
-          JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), ...values }),
+          JSON.stringify({ ...JSON.parse(localStorage.getItem(key) ?? '{}'), ...values }),
         );
         window.dispatchEvent(new StorageEvent('storage'));
       },
@@ -63,13 +63,12 @@ export class App {
   }
 
   /** The messages that the map page has sent since the launch. */
-  getMapMessages<Type extends PageMessage['type']>(
-    type: Type,
-  ): Promise<Extract<PageMessage, { type: Type }>[]> {
-    return this.page.evaluate(
-      (name) => window.mapMessages.filter((message) => message.type === name),
-      type,
+  async getMapMessages<Type extends PageMessage['type']>(type: Type) {
+    const messages = await this.page.evaluate(
+      (name: string) => window.mapMessages.filter((message) => message.type === name),
+      type as string,
     );
+    return messages as Extract<PageMessage, { type: Type }>[];
   }
 
   async waitForWaves() {
