@@ -34,6 +34,15 @@ test.each([
 });
 
 test.each([
+  ['bali', 'Denpasar'],
+  ['Fiji', 'Suva'],
+  ['hawaii', 'Honolulu'],
+])('the region or country "%s" lists its large town %s near the top', (query, expected) => {
+  const actual = searchPlaces(query).map((place) => place.name);
+  expect(actual.slice(0, 3)).toContain(expected);
+});
+
+test.each([
   ['Newport, Oregon', 'Oregon'],
   ['newport, or', 'Oregon'],
   ['newport ri', 'Rhode Island'],
