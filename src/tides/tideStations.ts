@@ -5,7 +5,7 @@ import { findRowsWithin } from '@/geo/latitudeTable';
 import { loadOnce, readSections } from '@/geo/textAsset';
 import type { AssetReader } from '@/platform/assets';
 
-const MAX_STATION_DISTANCE_METERS = 50_000;
+export const MAX_STATION_DISTANCE_METERS = 50_000;
 
 /** By the asset's source names. The Attributions page has the full credits and their links. */
 const SHORT_CREDITS: Record<string, string> = {

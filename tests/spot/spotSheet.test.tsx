@@ -114,6 +114,7 @@ test('there is no tide without a station within 50 km', async () => {
   await openSpot(createPhoneWithForecast(), MID_PACIFIC);
 
   expect(screen.queryByText('Tide', { includeHiddenElements: true })).toBeNull();
+  expect(screen.getByText('No tide station within 50 km')).toBeOnTheScreen();
 });
 
 test('sunrise is in the spot’s time zone', async () => {

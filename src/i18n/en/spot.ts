@@ -52,6 +52,7 @@ export const spot = {
     polar: { day: 'The sun stays up all day', night: 'The sun stays down all day' },
   },
   footer: {
+    noTides: 'No tide station within {{distance}}',
     modelPoint: 'Model point {{distance}} {{direction}}',
     valid: 'Valid {{day}} {{time}} UTC',
   },

@@ -78,7 +78,7 @@ export function SpotContent({
       <Observations point={point} />
       {tides && <TideSection tides={tides} time={time} timeZone={timeZone} />}
       <DaylightSection point={point} time={time} timeZone={timeZone} />
-      <SpotFooter point={point} step={step} />
+      <SpotFooter point={point} step={step} hasTides={tides !== null} />
     </>
   );
 }

@@ -5,12 +5,19 @@ import type { GridCell } from '@/api/types';
 import { formatUtcDay, formatUtcTime } from '@/format/time';
 import { useFormatter } from '@/format/useFormatter';
 import { getBearing, getDistanceMeters, type Coordinates } from '@/geo/coordinates';
+import { MAX_STATION_DISTANCE_METERS } from '@/tides/tideStations';
 import { Text } from '@/ui/Text';
 import { TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { openOfficialForecasts } from '@/waves/officialForecasts';
 
-export function SpotFooter({ point, step }: { point: Coordinates; step: GridCell | undefined }) {
+interface SpotFooterProps {
+  point: Coordinates;
+  step: GridCell | undefined;
+  hasTides: boolean;
+}
+
+export function SpotFooter({ point, step, hasTides }: SpotFooterProps) {
   const { t } = useTranslation();
   const { formatDistance, formatCompassPoint } = useFormatter();
 
@@ -29,6 +36,11 @@ export function SpotFooter({ point, step }: { point: Coordinates; step: GridCell
 
   return (
     <View style={styles.footer}>
+      {!hasTides && (
+        <Text variant="caption" color="secondaryText" style={styles.centered}>
+          {t('spot.footer.noTides', { distance: formatDistance(MAX_STATION_DISTANCE_METERS).text })}
+        </Text>
+      )}
       {step && (
         <Text variant="caption" color="secondaryText" style={styles.centered}>
           {describeSource(step)}
