@@ -1,9 +1,18 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { format, getTimezoneOffset } from 'date-fns-tz';
 
-/** `getTimezoneOffset(timeZone, date)` reads `date` as a clock time; the `xxx` token, as an instant. */
+/** Every zone changes its clocks on a quarter hour of UTC. */
+const OFFSET_INTERVAL_MS = 15 * millisecondsInMinute;
+
+/** A scrub step asks for the same few offsets many times, and Intl is slow to answer. */
+const utcOffsets = new Map<string, number>();
+
 function getUtcOffsetMs(time: Date | number, timeZone: string): number {
-  return getTimezoneOffset(format(time, 'xxx', { timeZone }));
+  const key = `${timeZone} ${Math.floor(Number(time) / OFFSET_INTERVAL_MS)}`;
+  // `getTimezoneOffset(timeZone, date)` reads `date` as a clock time; `xxx` reads it as an instant.
+  const offsetMs = utcOffsets.get(key) ?? getTimezoneOffset(format(time, 'xxx', { timeZone }));
+  utcOffsets.set(key, offsetMs);
+  return offsetMs;
 }
 
 /**

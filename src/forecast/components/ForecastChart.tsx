@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,16 +21,22 @@ export function ForecastChart({ steps, selection, surroundings }: ForecastProps)
   const { formatHeight, formatWindSpeed, formatCompassPoint } = useFormatter();
   const { formatDayAndHour } = useZonedFormatter(surroundings.timeZone);
   const [width, setWidth] = useState(0);
-  const { step } = selection;
+  const { step, scrubTo, jumpTo } = selection;
   const layout = useChartLayout(steps, selection.anchorTime, surroundings.timeZone, width);
   const selectedColumn = layout.columns.find((column) => column.step === step);
 
+  // Read through a ref, so that a step does not reconfigure the native gesture with a new handler.
+  const stepRef = useRef(step);
+  useEffect(() => {
+    stepRef.current = step;
+  }, [step]);
+
   function selectStep(nextStep: GridCell | undefined) {
-    if (!nextStep || nextStep === step) return;
+    if (!nextStep || nextStep === stepRef.current) return;
     playSelectionHaptic();
     const isOnChart = layout.columns.some((column) => column.step === nextStep);
-    if (isOnChart) selection.scrubTo(getStepTime(nextStep));
-    else selection.jumpTo(getStepTime(nextStep));
+    if (isOnChart) scrubTo(getStepTime(nextStep));
+    else jumpTo(getStepTime(nextStep));
   }
 
   function selectStepAt(x: number) {

@@ -57,6 +57,6 @@ export function SelectedTimeRow({ selection, timeZone }: SelectedTimeRowProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', paddingLeft: 8 },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: 6 },
   button: { height: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: 8 },
 });

@@ -17,14 +17,13 @@ export function TideSection({ tides, time, timeZone }: TideProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const { station, distanceMeters, prediction } = tides;
-  const extremes = getNextExtremes(prediction, new Date(time)).slice(0, 2);
+  const [first, second] = getNextExtremes(prediction, new Date(time));
 
   return (
     <Section title={t('spot.tide.title')}>
       <ListGroup>
-        {extremes.map((extreme, index) => (
-          <ExtremeRow key={index} extreme={extreme} timeZone={timeZone} />
-        ))}
+        {first && <ExtremeRow extreme={first} timeZone={timeZone} />}
+        {second && <ExtremeRow extreme={second} timeZone={timeZone} />}
       </ListGroup>
       <Text variant="caption" color="secondaryText" style={styles.station}>
         {t('spot.tide.station', {
