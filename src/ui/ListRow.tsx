@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  note: { textAlign: 'right', marginBottom: -3 },
+  note: { textAlign: 'right', marginTop: 2, marginBottom: -2 },
   // Aligned with the title of a row that has a leading badge.
   stackedNote: { marginLeft: 46, marginTop: 4 },
   texts: { flex: 1 },

@@ -12,11 +12,11 @@ interface SectionHeadingProps {
 export function SectionHeading({ title, detail }: SectionHeadingProps) {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="label" color="secondaryText">
+      <Text role="heading" variant="label" color="secondaryText" maxScale={1.6}>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color="secondaryText" maxScale={1.6}>
           {detail}
         </Text>
       )}

@@ -19,7 +19,7 @@ export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
         <Touchable label={status.text} hitSlop={6} onPress={waveLayer.retry}>
           <FloatingSurface style={styles.banner}>
             <Icon name={status.icon} size={18} color="warning" />
-            <Text variant="label" color="warning" maxScale={1.3} style={styles.text}>
+            <Text variant="label" color="warning" maxScale={1.15} style={styles.text}>
               {status.text}
             </Text>
           </FloatingSurface>
@@ -27,7 +27,7 @@ export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
       )}
       {grid?.isSimulated && (
         <FloatingSurface style={styles.modelName}>
-          <Text variant="label" color="secondaryText" maxScale={1.3}>
+          <Text variant="label" color="secondaryText" maxScale={1.15}>
             {grid.modelName}
           </Text>
         </FloatingSurface>

@@ -17,7 +17,7 @@ export const saved = {
   spokenPeak: 'forecast up to {{height}}',
   forecast: {
     loading: 'Loading forecast…',
-    unavailable: 'Couldn’t load the forecast',
+    unavailable: 'Forecast unavailable',
     noCoverage: 'No wave data here',
     expired: 'Forecast out of date',
   },
