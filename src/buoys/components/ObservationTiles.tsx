@@ -5,15 +5,17 @@ import type { Phrase } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
 import { DirectionArrow } from '@/ui/DirectionArrow';
 import { StatTile, TileRow } from '@/ui/StatTile';
+import { useIsLargeText } from '@/ui/theme';
 import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 export function ObservationTiles({ observation }: { observation: BuoyObservation }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatHeight, formatPeriod, formatTemperature, formatWindSpeed } = formatter;
-  const isCompact = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
+  const isTileNarrow = useIsCompactWidth() && !isLargeText;
   // The degrees do not fit on a narrow tile's line.
-  const formatDirection = isCompact ? formatter.formatCompassPoint : formatter.formatDirection;
+  const formatDirection = isTileNarrow ? formatter.formatCompassPoint : formatter.formatDirection;
   const { wvht, dpd, mwd, wspd, wdir, gst, wtmp, atmp } = observation;
 
   function describeWaves(form: keyof Phrase): string {
@@ -29,7 +31,7 @@ export function ObservationTiles({ observation }: { observation: BuoyObservation
     const direction = formatDirection(wdir)[form];
     if (gst === null) return t('waves.from', { direction });
     const speed = formatWindSpeed(gst)[form === 'text' ? 'value' : form];
-    return [direction, t('buoys.detail.gusts', { speed })].join(isCompact ? '\n' : ' · ');
+    return [direction, t('buoys.detail.gusts', { speed })].join(isTileNarrow ? '\n' : ' · ');
   }
 
   return (
