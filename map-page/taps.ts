@@ -10,8 +10,6 @@ import { toCoordinates, unprojectPoint, type ScreenPoint } from './globe/project
 /** A tap is reported once no second tap has begun within this time. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 const TOUCH_TARGET_SIZE = 44;
-/** Tiles end here; the map fills the rest of Antarctica without features. */
-const SOUTHERN_TILE_LIMIT = -85.05;
 
 export function listenToTaps(basemap: Basemap, onTap: (message: PageMessage) => void): void {
   const { map } = basemap;
@@ -36,12 +34,7 @@ function resolveTap(basemap: Basemap, screenPoint: ScreenPoint): PageMessage | n
   if (marker?.reportIds) return { type: 'reportsTapped', ids: JSON.parse(marker.reportIds) };
 
   const { lat, lon } = toCoordinates(vector);
-  const [surface] = queryLayers(map, ['land', 'lake'], screenPoint, 0, 0);
-  return {
-    type: 'pointTapped',
-    point: { lat, lon: wrapLongitude(lon) },
-    isLand: surface?.layer.id === 'land' || lat < SOUTHERN_TILE_LIMIT,
-  };
+  return { type: 'pointTapped', point: { lat, lon: wrapLongitude(lon) } };
 }
 
 /** Returns the nearest marker that is drawn under the tap or has the tap in its touch target. */

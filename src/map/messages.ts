@@ -123,8 +123,7 @@ export type PageMessage =
   | { type: 'texturesInvalid'; id: string }
   /** Sent after `start` and at the end of every move. */
   | { type: 'cameraChanged'; camera: Camera; bounds: BoundingBox }
-  /** `isLand` is true when the map draws land under the tap. */
-  | { type: 'pointTapped'; point: Coordinates; isLand: boolean }
+  | { type: 'pointTapped'; point: Coordinates }
   | { type: 'buoyTapped'; id: string }
   /** The reports of the tapped blob, newest first. */
   | { type: 'reportsTapped'; ids: string[] }
