@@ -33,7 +33,7 @@ export function createPhoneWithForecast(overrides: Partial<GridCell> = {}): Fake
 }
 
 export async function tapMap(phone: FakePhone, point: Coordinates) {
-  await phone.mapPage.emit({ type: 'pointTapped', point, isLand: false });
+  await phone.mapPage.emit({ type: 'pointTapped', point });
   await waitUntilLoaded();
 }
 
