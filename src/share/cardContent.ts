@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Buoy, GridCell } from '@/api/types';
+import { getWallClock } from '@/forecast/zonedTime';
 import type { Formatter } from '@/format/formatter';
 import type { Phrase, Quantity } from '@/format/quantity';
 import { formatUtcDay, formatUtcTime } from '@/format/time';
@@ -26,16 +27,15 @@ export interface CardContent {
   values: CardValues | null;
 }
 
-/** "Sat, Feb 20, 14:00" in UTC: a local time would reveal the sender's time zone. */
-function formatCardTime(time: string): string {
-  const date = new Date(time);
+/** "Sat, Feb 20, 14:00". Never pass the phone's zone, which would hint at where the sender is. */
+function formatCardTime(time: string, timeZone = 'UTC'): string {
+  const date = getWallClock(Date.parse(time), timeZone);
   return `${formatUtcDay(date, 'EEE, MMM d')}, ${formatUtcTime(date)}`;
 }
 
 export function createContentBuilder(t: TFunction, formatter: Formatter) {
   const formatOrigin = (degrees: number | null) =>
     degrees === null ? undefined : formatter.formatCompassPoint(degrees);
-  const formatValidTime = (time: string) => t('share.card.valid', { time: formatCardTime(time) });
 
   const createPeriod = (seconds: number | null, degrees: number | null): CardReading => ({
     label: t('share.card.period'),
@@ -50,9 +50,14 @@ export function createContentBuilder(t: TFunction, formatter: Formatter) {
 
   return {
     /** The open-water label omits the cell's distance and bearing, which would locate the tap. */
-    buildSpotContent: (title: string, cell: GridCell, isOpenWater: boolean): CardContent => ({
+    buildSpotContent: (
+      title: string,
+      cell: GridCell,
+      timeZone: string,
+      isOpenWater: boolean,
+    ): CardContent => ({
       title,
-      subtitle: formatValidTime(cell.validTime),
+      subtitle: t('share.card.validLocal', { time: formatCardTime(cell.validTime, timeZone) }),
       values: {
         heightMeters: cell.hs,
         height: {
@@ -84,7 +89,7 @@ export function createContentBuilder(t: TFunction, formatter: Formatter) {
 
     buildMapContent: (seaName: string | null, validTime: string): CardContent => ({
       title: seaName ?? t('share.card.mapTitle'),
-      subtitle: formatValidTime(validTime),
+      subtitle: t('share.card.valid', { time: formatCardTime(validTime) }),
       values: null,
     }),
   };

@@ -53,7 +53,13 @@ describe('spot card', () => {
   test('shows the values with their units and valid time', async () => {
     const card = await openCard(SPOT_URL);
 
-    for (const text of ['Outer Reef', '1.8 m', '10 s', 'from NW', 'Valid Sat, Feb 20, 14:00 UTC']) {
+    for (const text of [
+      'Outer Reef',
+      '1.8 m',
+      '10 s',
+      'from NW',
+      'Valid Sat, Feb 20, 06:00 local time',
+    ]) {
       expect(card.getByText(text)).toBeOnTheScreen();
     }
   });
@@ -68,7 +74,7 @@ describe('spot card', () => {
   test('draws the waves of the chosen forecast hour', async () => {
     const card = await openCard(`${SPOT_URL}&time=${getValidTime(12)}`);
 
-    expect(card.getByText('Valid Sun, Feb 21, 02:00 UTC')).toBeOnTheScreen();
+    expect(card.getByText('Valid Sat, Feb 20, 18:00 local time')).toBeOnTheScreen();
     expect(getSnapshotRequest()?.textures.id).toBe(createGrid(getValidTime(12)).heightUrl);
   });
 

@@ -17,6 +17,7 @@ export const share = {
     appName: 'Offing',
     mapTitle: 'Wave map',
     valid: 'Valid {{time}} UTC',
+    validLocal: 'Valid {{time}} local time',
     observed: 'Buoy {{id}} · Observed {{time}} UTC',
     openWaterHeight: 'Open-water waves',
     period: 'Period',

@@ -4,6 +4,7 @@ import type { GridCell } from '@/api/types';
 import { useNow } from '@/format/useNow';
 import type { Coordinates } from '@/geo/coordinates';
 import { useSpotTitle } from '@/places/hooks/useSpotTitle';
+import { getTimeZone } from '@/places/timeZone';
 import { useSpotForecast } from '@/spot/hooks/useSpotForecast';
 import { LoadError } from '@/ui/LoadError';
 import { useOpenWaterLabel } from '@/waves/hooks/useOpenWaterLabel';
@@ -32,7 +33,7 @@ function SpotCard({ title, point, cell, cachedDataMessage }: SpotCardProps) {
   const map = useCardMap(frameSpot(cell), cell.validTime);
   return (
     <CardPreview
-      content={buildSpotContent(title, cell, isOpenWater)}
+      content={buildSpotContent(title, cell, getTimeZone(point), isOpenWater)}
       dataSource={dataSource}
       map={map}
       cachedDataMessage={cachedDataMessage}
