@@ -41,6 +41,8 @@ export default defineConfig({
       DATABASE_URL: env.E2E_DATABASE_URL ?? 'postgres://localhost:5432/offing_e2e',
       GRID_DIRECTORY: `${__dirname}/.data/e2e-grids`,
       NOAA_FIXTURES_DIRECTORY: '',
+      // Reaches tomorrow morning in California at any time of day.
+      FORECAST_HORIZON_HOURS: '36',
       EXPO_OFFLINE: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
     },
