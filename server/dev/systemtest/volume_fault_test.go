@@ -101,7 +101,10 @@ func TestCorruptFileIsNeverServedAndIsReplaced(t *testing.T) {
 			}
 
 			system.completeJob("model")
-			waitUntil(t, "the API serves the replaced files", func() bool { return len(readWaveLayer(api).errorStatus) == 0 })
+			// Until the API has noticed every replaced file, it answers a missing hour with the closest step.
+			waitUntil(t, "the API serves the replaced files", func() bool {
+				return assert.ObjectsAreEqual(getReference(t).layer.values, readWaveLayer(api).values)
+			})
 			requireCompleteLayer(t, api)
 		})
 	}
