@@ -5,7 +5,7 @@ import { getServerTime, hasExpired } from './knownReportsStore';
 
 type HiddenReport = Pick<Report, 'id' | 'expiresAt'>;
 
-/** Other people's reports that the user does not want to see. */
+/** The reports of other people that the user has hidden. */
 export const hiddenReportsStore = createPersistedStore<{ reports: HiddenReport[] }>({
   key: 'hiddenReports',
   createDefaults: () => ({ reports: [] }),

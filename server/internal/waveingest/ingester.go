@@ -67,7 +67,7 @@ func (i *Ingester) Run(ctx context.Context) (err error) {
 	defer func() { err = errors.Join(err, writer.Close()) }()
 
 	current := &pass{Ingester: i, writer: writer, now: i.options.Now(), failureStreaks: map[streakKey]int{}}
-	// Pruning first makes room. Pruning last removes an old step that was kept for want of a current one.
+	// Pruning first makes room. Pruning last removes an old step that was kept while no current one existed.
 	if err := current.prune(); err != nil {
 		return err
 	}
