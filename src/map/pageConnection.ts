@@ -1,10 +1,12 @@
 import type { AppMessage, PageMessage, PageRequestMessage, PageRequests } from './messages';
 
 const REPLY_TIMEOUT_MS = 20_000;
+const UNAVAILABLE_MESSAGE = 'the page is unavailable';
 
 type Reply = Extract<PageMessage, { type: 'reply' | 'replyError' }>;
 
 let postToPage: ((text: string) => void) | null = null;
+let isPageUnavailable = false;
 let queuedMessages: AppMessage[] = [];
 let lastRequestId = 0;
 const replyListeners = new Map<number, (reply: Reply) => void>();
@@ -12,12 +14,19 @@ const replyListeners = new Map<number, (reply: Reply) => void>();
 /** Starts delivering messages to a page that is ready, beginning with `firstMessage`. */
 export function connectPage(post: (text: string) => void, firstMessage: AppMessage): void {
   postToPage = post;
+  isPageUnavailable = false;
   [firstMessage, ...queuedMessages].forEach(sendToPage);
   queuedMessages = [];
 }
 
 export function disconnectPage(): void {
   postToPage = null;
+}
+
+/** Rejects pending requests, and every new request until a page connects. */
+export function markPageUnavailable(): void {
+  isPageUnavailable = true;
+  replyListeners.forEach((_, requestId) => rejectRequest(requestId, UNAVAILABLE_MESSAGE));
 }
 
 /** Sends the message now, or when the page is ready. */
@@ -32,24 +41,26 @@ export function requestFromPage<Name extends keyof PageRequests>(
 ): Promise<PageRequests[Name]['output']> {
   const requestId = ++lastRequestId;
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      receiveReply({
-        type: 'replyError',
-        requestId,
-        message: `no reply in ${REPLY_TIMEOUT_MS} ms`,
-      });
-    }, REPLY_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => rejectRequest(requestId, `no reply in ${REPLY_TIMEOUT_MS} ms`),
+      REPLY_TIMEOUT_MS,
+    );
 
     replyListeners.set(requestId, (reply) => {
       clearTimeout(timer);
       if (reply.type === 'reply') resolve(reply.output as PageRequests[Name]['output']);
       else reject(new Error(`Map page request ${name} failed: ${reply.message}`));
     });
-    sendToPage({ type: 'request', requestId, name, input } as PageRequestMessage);
+    if (isPageUnavailable) rejectRequest(requestId, UNAVAILABLE_MESSAGE);
+    else sendToPage({ type: 'request', requestId, name, input } as PageRequestMessage);
   });
 }
 
 export function receiveReply(reply: Reply): void {
   replyListeners.get(reply.requestId)?.(reply);
   replyListeners.delete(reply.requestId);
+}
+
+function rejectRequest(requestId: number, message: string): void {
+  receiveReply({ type: 'replyError', requestId, message });
 }

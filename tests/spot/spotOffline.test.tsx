@@ -1,4 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { getSpotHref } from '@/map/sheetLinks';
 
 import { createFakePhone } from '../support/fakePhone';
 import { createCell, NOW } from '../support/fixtures';
@@ -72,6 +75,18 @@ test('offline with no cached forecast, tide and daylight still work', async () =
 
   expect(await screen.findByLabelText(/^Tide, .* meters, (Rising|Falling)/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Sunset, 17:5\d$/)).toBeOnTheScreen();
+});
+
+test('offline without WebGL, a spot with no cached forecast fails without a timeout', async () => {
+  const phone = createPhoneWithForecast();
+  await launchApp(phone);
+  await advanceTime(1000);
+  await phone.mapPage.emit({ type: 'webglUnavailable' });
+  await act(async () => phone.setOnline(false));
+
+  await act(async () => router.push(getSpotHref(OFF_SANTA_CRUZ)));
+
+  expect(await screen.findByText('You’re offline', {}, { timeout: 10_000 })).toBeOnTheScreen();
 });
 
 test('reconnecting loads the forecast without a tap', async () => {

@@ -11,7 +11,13 @@ import { createThemedStyles } from '@/ui/theme';
 import { readBasemapRange } from '../basemapBridge';
 import { getCamera, setView } from '../mapStore';
 import type { MapScene, PageMessage } from '../messages';
-import { connectPage, disconnectPage, receiveReply, sendToPage } from '../pageConnection';
+import {
+  connectPage,
+  disconnectPage,
+  markPageUnavailable,
+  receiveReply,
+  sendToPage,
+} from '../pageConnection';
 import { getSceneChanges } from '../sceneChanges';
 
 export type MapEvent = Extract<
@@ -67,6 +73,7 @@ export function MapView({ scene, onEvent }: MapViewProps) {
           scene,
         });
       case 'webglUnavailable':
+        markPageUnavailable();
         return setIsWebglAvailable(false);
       case 'contextLost':
         return restartPage();

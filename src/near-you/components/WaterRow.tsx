@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Phrase } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
+import { useMapSample } from '@/map/hooks/useMapSample';
 import { getSpotHref } from '@/map/sheetLinks';
 import type { Water } from '@/places/nearestWaters';
 import { useServices } from '@/platform/services';
-import { useMapSample } from '@/spot/hooks/useMapSample';
 import { IconBadge } from '@/ui/IconBadge';
 import { ListRow } from '@/ui/ListRow';
 import { HeightBadge, HeightBadgeSkeleton } from '@/waves/components/HeightBadge';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api/connectivity';
 import type { Surroundings } from '@/forecast/hooks/useSurroundings';
 import { useFormatter } from '@/format/useFormatter';
+import { useMapSample } from '@/map/hooks/useMapSample';
 import { Button } from '@/ui/Button';
 import { LoadError } from '@/ui/LoadError';
 import { Notice } from '@/ui/Notice';
 import { useOpenWaterLabel } from '@/waves/hooks/useOpenWaterLabel';
 
-import { useMapSample } from '../hooks/useMapSample';
 import { ConditionTiles } from './ConditionTiles';
 import { SpotSkeleton } from './SpotSkeleton';
 import { WaveCard } from './WaveCard';

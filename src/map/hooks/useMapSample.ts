@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { Coordinates } from '@/geo/coordinates';
-import { requestFromPage } from '@/map/pageConnection';
 import { useWaveLayer } from '@/waves/hooks/useWaveLayer';
+
+import { requestFromPage } from '../pageConnection';
 
 /** The height and wind that the map draws at `point`, with their valid time; null without any. */
 export function useMapSample(point: Coordinates) {
