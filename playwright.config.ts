@@ -5,6 +5,8 @@ import { chromiumLaunchOptions } from './dev/chromium';
 const { env } = process;
 const previewPort = env.PREVIEW_PORT ?? '8092';
 const baseURL = `http://localhost:${previewPort}`;
+// Software WebGL takes time in proportion to the pixel count.
+const deviceScaleFactor = Number(env.SCREENSHOT_SCALE ?? 1);
 
 export default defineConfig({
   // The tests share one server and move its clock.
@@ -25,8 +27,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
-    { name: 'screenshots-metric', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
-    { name: 'screenshots-imperial', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots-metric', testDir: 'tests/screenshots', use: { deviceScaleFactor } },
+    { name: 'screenshots-imperial', testDir: 'tests/screenshots', use: { deviceScaleFactor } },
   ],
   globalSetup: './tests/e2e/support/globalSetup.ts',
   webServer: {

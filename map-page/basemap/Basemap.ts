@@ -55,6 +55,9 @@ export class Basemap {
     map.setStyle(this.createStyle());
     map.once('style.load', () => this.handleStyleLoad(scene));
     map.on('zoomend', () => this.updateReports());
+    container.ariaBusy = 'true';
+    map.on('dataloading', () => (container.ariaBusy = 'true'));
+    map.on('idle', () => (container.ariaBusy = 'false'));
   }
 
   getCamera(): Camera {

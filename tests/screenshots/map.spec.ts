@@ -42,12 +42,17 @@ defineScreenshot('map-server-unreachable', async (app) => {
   await expect(app.page.getByText(/^Can’t reach/)).toBeVisible();
 });
 
-defineScreenshot('map-location-denied', async (app) => {
-  await app.launch('/', { controls: { location: LOCATION_PRESETS.denied } });
-  await app.waitForWaves();
-  await app.getButton('Show my area').click();
-  await expect(app.getButton('Open settings')).toBeVisible();
-});
+defineScreenshot(
+  'map-location-denied',
+  async (app) => {
+    await app.launch('/', { controls: { location: LOCATION_PRESETS.denied } });
+    await app.waitForWaves();
+  },
+  async (app) => {
+    await app.getButton('Show my area').click();
+    await expect(app.getButton('Open settings')).toBeVisible();
+  },
+);
 
 defineScreenshot('map-without-webgl', async (app) => {
   await disableWebGl(app);
