@@ -20,7 +20,14 @@ export function StateMessage({ icon, title, message, action }: StateMessageProps
   const isCompact = useIsCompactWidth();
   const isLargeText = useIsLargeText();
   return (
-    <View aria-live="polite" style={[styles.container, isCompact && styles.compactContainer]}>
+    <View
+      aria-live="polite"
+      style={[
+        styles.container,
+        isCompact && styles.compactContainer,
+        isLargeText && styles.wideContainer,
+      ]}
+    >
       {!isLargeText && (
         <View style={styles.icon}>
           <IconBadge icon={icon} size={isCompact ? 44 : 56} />
@@ -42,6 +49,7 @@ export function StateMessage({ icon, title, message, action }: StateMessageProps
 const styles = StyleSheet.create({
   container: { alignItems: 'center', paddingHorizontal: 16, paddingVertical: 20 },
   compactContainer: { paddingTop: 4 },
+  wideContainer: { paddingHorizontal: 0 },
   icon: { marginBottom: 12 },
   title: { textAlign: 'center' },
   message: { marginTop: 4, textAlign: 'center' },

@@ -8,9 +8,11 @@ import { Text } from './Text';
 import { TOUCH_TARGET_SIZE } from './theme';
 import { dismissToast, toastStore } from './toastStore';
 import { Touchable } from './Touchable';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 export function ToastView() {
   const { toast } = useSnapshot(toastStore);
+  const maxScale = useIsCompactWidth() ? 1.1 : 1.3;
   if (!toast) return null;
   const { icon, text, action } = toast;
 
@@ -18,7 +20,7 @@ export function ToastView() {
     <Animated.View key={text} entering={FadeInUp} exiting={FadeOut}>
       <FloatingSurface role="status" style={styles.toast}>
         <Icon name={icon} size={20} color="accent" />
-        <Text weight="600" maxScale={1.4} style={styles.text}>
+        <Text weight="600" maxScale={maxScale} style={styles.text}>
           {text}
         </Text>
         {action && (
@@ -30,7 +32,7 @@ export function ToastView() {
               action.onPress();
             }}
           >
-            <Text weight="600" color="accent" maxScale={1.2}>
+            <Text weight="600" color="accent" maxScale={maxScale}>
               {action.label}
             </Text>
           </Touchable>

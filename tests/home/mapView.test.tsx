@@ -39,6 +39,14 @@ test('a phone without WebGL 2 is told so', async () => {
   expect(screen.getByText('This phone can’t draw the map')).toBeOnTheScreen();
 });
 
+test('a phone without WebGL 2 is offered no map controls', async () => {
+  const phone = await launchPhone();
+
+  await phone.mapPage.emit({ type: 'webglUnavailable' });
+
+  expect(screen.queryByRole('switch', { name: 'Wind flow' })).toBeNull();
+});
+
 test('the page receives the basemap bytes that it asks for', async () => {
   const phone = await launchPhone();
 

@@ -168,3 +168,17 @@ test('textures that the page cannot decode are downloaded again', async () => {
 
   expect(phone.api.countRequests(`GET ${createGrid().heightUrl}`)).toBe(2);
 });
+
+test('the banner of an unreachable server stays during the next attempt', async () => {
+  const phone = createFakePhone();
+  phone.api.isReachable = false;
+  await launchApp(phone);
+  await advanceTime(2000);
+  phone.api.isReachable = true;
+  phone.api.setHandler('GET /grid', () => new Promise(() => {}));
+
+  await fireEvent.press(screen.getByRole('button', { name: /^Can’t reach Offing/ }));
+  await advanceTime(100);
+
+  expect(screen.getByText(/^Can’t reach Offing/)).toBeOnTheScreen();
+});

@@ -19,6 +19,7 @@ import { ActionBar } from './ActionBar';
 import { LegendCard } from './LegendCard';
 import { MapControls } from './MapControls';
 import { MapHeader } from './MapHeader';
+import { MapUnavailable } from './MapUnavailable';
 import { StatusBanner } from './StatusBanner';
 import { StatusBarScrim } from './StatusBarScrim';
 
@@ -33,6 +34,7 @@ export function HomeScreen() {
   const coveredFraction = useSnapshot(coverageStore).fraction;
   const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
   const [isTimelineOpen, setIsTimelineOpen] = useState(false);
+  const [isMapAvailable, setIsMapAvailable] = useState(true);
   const waveLayer = useWaveLayer();
 
   const currentGrid = waveLayer.currentGridQuery.data;
@@ -60,13 +62,19 @@ export function HomeScreen() {
     setForecastTime(null);
   }
 
+  if (!isMapAvailable) return <MapUnavailable waveLayer={waveLayer} />;
+
   return (
     <View style={styles.screen}>
-      <MapView scene={scene} onEvent={handleMapEvent} />
+      <MapView
+        scene={scene}
+        onEvent={handleMapEvent}
+        onUnavailable={() => setIsMapAvailable(false)}
+      />
       <StatusBarScrim />
       <Animated.View style={[styles.controls, controlsStyle]}>
         <MapControls
-          timeline={hasForecast ? { isOn: isTimelineOpen, onToggle: toggleTimeline } : null}
+          timeline={{ isOn: isTimelineOpen, isDisabled: !hasForecast, onToggle: toggleTimeline }}
           isAboveSheet={isSheetOpen}
           canShare={waveLayer.layer !== null}
         />

@@ -11,42 +11,42 @@ import { openOfficialForecasts } from '@/waves/officialForecasts';
 
 import { openFromMap } from '../openFromMap';
 
-/** From this window width the disclaimer and the short credit share a line. */
-const SHARED_LINE_MIN_WIDTH = 375;
+/** From this window width the disclaimer and the short credit fit on one line. */
+const SINGLE_LINE_MIN_WIDTH = 375;
 /** From this window width the full credit fits on that line too. */
 const FULL_CREDIT_MIN_WIDTH = 440;
 
 export function LegendCard({ timeline }: { timeline: ReactNode }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const isStacked = useIsLargeText() || width < SHARED_LINE_MIN_WIDTH;
-  const isCreditShort = !isStacked && width < FULL_CREDIT_MIN_WIDTH;
+  const isWrapped = useIsLargeText() || width < SINGLE_LINE_MIN_WIDTH;
+  const singleLineCredit = width < FULL_CREDIT_MIN_WIDTH ? 'shortAttribution' : 'attribution';
 
   return (
     <FloatingSurface style={styles.card}>
       {timeline}
       <HeightLegend />
-      <View style={isStacked ? styles.stackedLinks : styles.links}>
+      <View style={styles.links}>
         <Touchable
           role="link"
           label={t('common.disclaimer')}
           accessibilityHint={t('map.legend.disclaimerHint')}
-          hitSlop={isStacked ? UPPER_LINK_HIT_SLOP : LINK_HIT_SLOP}
+          hitSlop={LINK_HIT_SLOP}
           onPress={openOfficialForecasts}
         >
           <Text variant="footnote" color="secondaryText" style={styles.underlined}>
-            {t('common.disclaimer')}
+            {t(isWrapped ? 'map.legend.wrappedDisclaimer' : 'common.disclaimer')}
           </Text>
         </Touchable>
         <Touchable
           role="link"
           label={t('map.legend.attribution')}
           accessibilityHint={t('map.legend.attributionHint')}
-          hitSlop={isStacked ? LOWER_LINK_HIT_SLOP : LINK_HIT_SLOP}
+          hitSlop={LINK_HIT_SLOP}
           onPress={() => openFromMap('/about/attributions')}
         >
-          <Text variant="footnote" color="secondaryText">
-            {t(isCreditShort ? 'map.legend.shortAttribution' : 'map.legend.attribution')}
+          <Text variant="footnote" color="secondaryText" style={styles.credit}>
+            {t(`map.legend.${isWrapped ? 'wrappedAttribution' : singleLineCredit}`)}
           </Text>
         </Touchable>
       </View>
@@ -55,13 +55,10 @@ export function LegendCard({ timeline }: { timeline: ReactNode }) {
 }
 
 const LINK_HIT_SLOP = { top: 10, bottom: 18 };
-// Stacked links extend away from each other, so that neither takes the other's taps.
-const UPPER_LINK_HIT_SLOP = { top: 28 };
-const LOWER_LINK_HIT_SLOP = { bottom: 18 };
 
 const styles = StyleSheet.create({
   card: { borderRadius: 22, paddingHorizontal: 14, paddingTop: 4, paddingBottom: 9 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
-  stackedLinks: { alignItems: 'flex-start' },
+  credit: { textAlign: 'right' },
   underlined: { textDecorationLine: 'underline' },
 });

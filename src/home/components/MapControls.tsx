@@ -13,14 +13,22 @@ import { openFromMap } from '../openFromMap';
 
 interface Toggle {
   isOn: boolean;
+  isDisabled?: boolean;
   onToggle: () => void;
 }
 
-function ToggleButton({ icon, label, isOn, onToggle }: Toggle & { icon: IconName; label: string }) {
+function ToggleButton({
+  icon,
+  label,
+  isOn,
+  isDisabled,
+  onToggle,
+}: Toggle & { icon: IconName; label: string }) {
   return (
     <IconButton
       role="switch"
       aria-checked={isOn}
+      disabled={isDisabled}
       icon={icon}
       label={label}
       color={isOn ? 'accent' : 'text'}
@@ -34,8 +42,7 @@ function ToggleButton({ icon, label, isOn, onToggle }: Toggle & { icon: IconName
 }
 
 interface MapControlsProps {
-  /** Null when there is no forecast to show. */
-  timeline: Toggle | null;
+  timeline: Toggle;
   /** Above a sheet there is room only for the wind and locate buttons. */
   isAboveSheet: boolean;
   canShare: boolean;
@@ -50,7 +57,7 @@ export function MapControls({ timeline, isAboveSheet, canShare }: MapControlsPro
   return (
     <View style={styles.controls}>
       <FloatingSurface>
-        {timeline && !isAboveSheet && (
+        {!isAboveSheet && (
           <ToggleButton icon="timeline" label={t('map.timeline.toggle')} {...timeline} />
         )}
         <ToggleButton

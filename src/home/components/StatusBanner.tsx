@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { CARD_GAP, TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { CARD_GAP, TOUCH_TARGET_SIZE, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 import type { WaveLayerState } from '@/waves/hooks/useWaveLayer';
 
 import { useLayerStatus } from '../hooks/useLayerStatus';
@@ -12,13 +13,19 @@ import { useLayerStatus } from '../hooks/useLayerStatus';
 export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
   const status = useLayerStatus(waveLayer);
   const grid = waveLayer.layer?.grid;
+  const isCompact = useIsCompactWidth();
+  const { warning } = usePalette();
 
   return (
-    <View aria-live="polite" style={styles.banners}>
+    <View aria-live="polite" style={[styles.banners, isCompact && styles.compactBanners]}>
       {status && (
         <Touchable label={status.text} hitSlop={6} onPress={waveLayer.retry}>
           <FloatingSurface style={styles.banner}>
-            <Icon name={status.icon} size={18} color="warning" />
+            {waveLayer.currentGridQuery.isFetching ? (
+              <ActivityIndicator color={warning} style={styles.spinner} />
+            ) : (
+              <Icon name={status.icon} size={18} color="warning" />
+            )}
             <Text variant="label" color="warning" maxScale={1.15} style={styles.text}>
               {status.text}
             </Text>
@@ -37,13 +44,9 @@ export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
 }
 
 const styles = StyleSheet.create({
-  banners: {
-    alignItems: 'flex-start',
-    gap: 6,
-    // Clears the map controls, which reach this high on a short screen.
-    marginRight: TOUCH_TARGET_SIZE + CARD_GAP,
-    pointerEvents: 'box-none',
-  },
+  banners: { alignItems: 'flex-start', gap: 6, pointerEvents: 'box-none' },
+  // Clears the map controls, which reach this high on a small screen.
+  compactBanners: { marginRight: TOUCH_TARGET_SIZE + CARD_GAP },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 7,
   },
+  spinner: { width: 18, height: 18 },
   text: { flexShrink: 1 },
   modelName: { paddingHorizontal: 10, paddingVertical: 2 },
 });

@@ -20,8 +20,8 @@ export const map = {
   },
   unavailable: {
     title: 'This phone can’t draw the map',
-    message:
-      'The map needs WebGL 2. Update your system and its web view. Search and Near You still work.',
+    message: 'A system update may fix this. Forecasts, buoys and reports still work.',
+    search: 'Find a spot',
   },
   legend: {
     label: 'Wave height scale, from 0 to {{maximum}} and above',
@@ -30,6 +30,8 @@ export const map = {
     feet: 'Feet',
     attribution: '© OpenStreetMap contributors',
     shortAttribution: '© OpenStreetMap',
+    wrappedAttribution: '© OpenStreetMap\ncontributors',
+    wrappedDisclaimer: 'Recreation only –\nnot for navigation',
     attributionHint: 'Opens the list of data sources',
     disclaimerHint: 'Opens official marine forecasts',
   },

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/platform/services';
 import type { WebPageHandle } from '@/platform/webPage';
-import { StateMessage } from '@/ui/StateMessage';
 import { createThemedStyles } from '@/ui/theme';
 
 import { readBasemapRange } from '../basemapBridge';
@@ -28,17 +27,18 @@ export type MapEvent = Extract<
 interface MapViewProps {
   scene: MapScene;
   onEvent: (event: MapEvent) => void;
+  /** The phone has no WebGL 2, so the page will draw nothing. */
+  onUnavailable: () => void;
 }
 
 /** Hosts the map page, keeps it in step with `scene`, and restarts it when its process dies. */
-export function MapView({ scene, onEvent }: MapViewProps) {
+export function MapView({ scene, onEvent, onUnavailable }: MapViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { WebPage, assets } = useServices();
   const pageRef = useRef<WebPageHandle>(null);
   const sentSceneRef = useRef<MapScene | null>(null);
   const [pageKey, setPageKey] = useState(0);
-  const [isWebglAvailable, setIsWebglAvailable] = useState(true);
 
   const { data: html } = useQuery({
     queryKey: ['mapPage'],
@@ -74,7 +74,7 @@ export function MapView({ scene, onEvent }: MapViewProps) {
         });
       case 'webglUnavailable':
         markPageUnavailable();
-        return setIsWebglAvailable(false);
+        return onUnavailable();
       case 'contextLost':
         return restartPage();
       case 'readBasemap':
@@ -89,17 +89,6 @@ export function MapView({ scene, onEvent }: MapViewProps) {
     }
   }
 
-  if (!isWebglAvailable) {
-    return (
-      <View style={[styles.map, styles.unavailable]}>
-        <StateMessage
-          icon="map"
-          title={t('map.unavailable.title')}
-          message={t('map.unavailable.message')}
-        />
-      </View>
-    );
-  }
   return (
     <View
       accessible
@@ -123,11 +112,5 @@ export function MapView({ scene, onEvent }: MapViewProps) {
 const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
     map: { ...StyleSheet.absoluteFill, backgroundColor: palette.mapSpace },
-    unavailable: {
-      justifyContent: 'center',
-      paddingHorizontal: 48,
-      paddingBottom: 96,
-      backgroundColor: palette.sheet,
-    },
   }),
 );

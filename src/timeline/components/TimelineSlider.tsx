@@ -11,7 +11,7 @@ import { Scrubber } from '@/ui/Scrubber';
 import { Text } from '@/ui/Text';
 import { createThemedStyles, TOUCH_TARGET_SIZE } from '@/ui/theme';
 
-const THUMB_SIZE = 18;
+const THUMB_SIZE = 22;
 const TRACK_CENTER_Y = 32;
 const MIN_DAY_NAME_WIDTH = 30;
 const MIN_DAY_INITIAL_WIDTH = 14;
@@ -90,7 +90,7 @@ const useStyles = createThemedStyles((palette) =>
       marginHorizontal: THUMB_SIZE / 2,
       height: 4,
       borderRadius: 2,
-      backgroundColor: palette.mapBorder,
+      backgroundColor: palette.sliderTrack,
     },
     progress: { height: 4, borderRadius: 2, backgroundColor: palette.accent },
     midnight: {

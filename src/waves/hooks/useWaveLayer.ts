@@ -28,6 +28,13 @@ export function useWaveLayer() {
   const [layer, setLayer] = useState<WaveLayer | null>(null);
   if (layerQuery.data && layerQuery.data !== layer) setLayer(layerQuery.data);
 
+  // A query without data clears its error during each new attempt, which would make the banner blink.
+  const [currentGridError, setCurrentGridError] = useState<Error | null>(null);
+  if (currentGridQuery.error && currentGridQuery.error !== currentGridError) {
+    setCurrentGridError(currentGridQuery.error);
+  }
+  const gridError = requestedTime === null ? currentGridError : gridQuery.error;
+
   /** Downloads the textures again, after the page failed to decode the cached ones. */
   async function reloadTextures() {
     if (grid) await removeCachedTextures(services, grid);
@@ -38,7 +45,7 @@ export function useWaveLayer() {
     layer,
     currentGridQuery,
     /** Why the requested step is not on the map. */
-    error: layerQuery.error ?? (grid ? null : gridQuery.error),
+    error: layerQuery.error ?? (grid ? null : gridError),
     isSettled: requestedTime === forecastTime && layerQuery.isSuccess,
     retry: () =>
       void queryClient.refetchQueries({
