@@ -18,15 +18,15 @@ interface MapState {
   selection: MapSelection | null;
   /** The valid time chosen on the timeline; null shows the current hour. */
   forecastTime: string | null;
-  /** True after the first wave frame, which background work waits for. */
-  hasDrawnWaves: boolean;
+  /** True after the first wave frame, or when there will be none. Background work waits for it. */
+  isStartUpComplete: boolean;
 }
 
 export const mapStore = proxy<MapState>({
   view: null,
   selection: null,
   forecastTime: null,
-  hasDrawnWaves: false,
+  isStartUpComplete: false,
 });
 
 export function getCamera(): Camera {
@@ -46,6 +46,6 @@ export function setForecastTime(forecastTime: string | null): void {
   mapStore.forecastTime = forecastTime;
 }
 
-export function markWavesDrawn(): void {
-  mapStore.hasDrawnWaves = true;
+export function markStartUpComplete(): void {
+  mapStore.isStartUpComplete = true;
 }

@@ -189,6 +189,17 @@ describe('background refresh', () => {
     expect(screen.getByText('Offline – showing data from 14:04')).toBeOnTheScreen();
   });
 
+  test('a phone without WebGL 2 refreshes its saved spots too', async () => {
+    const phone = createPhone();
+    await storeSubjects([CANYON]);
+    await launchApp(phone);
+
+    await phone.mapPage.emit({ type: 'webglUnavailable' });
+    await advanceTime(100);
+
+    expect(phone.api.countRequests('GET /forecast')).toBe(1);
+  });
+
   test('a full response cache does not evict the forecast of a saved spot', async () => {
     const phone = createPhone();
     await storeSubjects([CANYON]);

@@ -32,7 +32,7 @@ export async function launchApp(phone: FakePhone, initialUrl = '/') {
       view: null,
       selection: null,
       forecastTime: null,
-      hasDrawnWaves: false,
+      isStartUpComplete: false,
     });
   };
   await advanceTime(100);

@@ -1,7 +1,7 @@
 import { router, useSegments } from 'expo-router';
 
 import type { MapEvent } from '@/map/components/MapView';
-import { markWavesDrawn } from '@/map/mapStore';
+import { markStartUpComplete } from '@/map/mapStore';
 import { getBuoyHref, getSpotHref, type DetailHref } from '@/map/sheetLinks';
 import { getReportGroupHref } from '@/reports/reportLinks';
 import { playSelectionHaptic } from '@/ui/haptics';
@@ -28,7 +28,7 @@ export function useMapEvents(waveLayer: WaveLayerState): (event: MapEvent) => vo
       case 'reportsTapped':
         return event.ids[0] && openDetail(getReportGroupHref(event.ids[0], event.ids));
       case 'texturesDrawn':
-        return markWavesDrawn();
+        return markStartUpComplete();
       case 'texturesInvalid':
         return waveLayer.reloadTextures();
     }

@@ -13,13 +13,13 @@ const SYNC_INTERVAL_MS = 30_000;
 /** Synchronizes the Logbook periodically, on reconnect, on foreground and on a new server time. */
 export function LogbookSync() {
   const services = useServices();
-  const { hasDrawnWaves } = useSnapshot(mapStore);
+  const { isStartUpComplete } = useSnapshot(mapStore);
   const { serverOffsetMs } = useSnapshot(knownReportsStore.state);
 
   // The first run opens the database, which must not delay the first wave frame.
   useEffect(() => {
-    if (hasDrawnWaves) void syncLogbook(services);
-  }, [services, hasDrawnWaves, serverOffsetMs]);
+    if (isStartUpComplete) void syncLogbook(services);
+  }, [services, isStartUpComplete, serverOffsetMs]);
 
   useEffect(() => {
     const sync = () => void syncLogbook(services);

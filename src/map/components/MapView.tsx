@@ -8,7 +8,7 @@ import type { WebPageHandle } from '@/platform/webPage';
 import { createThemedStyles } from '@/ui/theme';
 
 import { readBasemapRange } from '../basemapBridge';
-import { getCamera, setView } from '../mapStore';
+import { getCamera, markStartUpComplete, setView } from '../mapStore';
 import type { MapScene, PageMessage } from '../messages';
 import {
   connectPage,
@@ -74,6 +74,7 @@ export function MapView({ scene, onEvent, onUnavailable }: MapViewProps) {
         });
       case 'webglUnavailable':
         markPageUnavailable();
+        markStartUpComplete();
         return onUnavailable();
       case 'contextLost':
         return restartPage();

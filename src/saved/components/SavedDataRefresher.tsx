@@ -15,14 +15,14 @@ import { useSavedSubjects } from '../savedStore';
 export function SavedDataRefresher() {
   const services = useServices();
   const subjects = useSavedSubjects();
-  const { hasDrawnWaves } = useSnapshot(mapStore);
-  useForecastQueries(subjects, hasDrawnWaves);
+  const { isStartUpComplete } = useSnapshot(mapStore);
+  useForecastQueries(subjects, isStartUpComplete);
   useQueries({
     queries: subjects
       .filter((subject) => subject.kind === 'buoy')
       .map(({ id }) => ({
         ...getBuoyHistoryQuery(services, id),
-        enabled: hasDrawnWaves,
+        enabled: isStartUpComplete,
         refetchInterval: false as const,
       })),
   });
