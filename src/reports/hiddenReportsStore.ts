@@ -21,3 +21,7 @@ export function hideReport({ id, expiresAt }: HiddenReport): void {
 export function unhideReport(reportId: string): void {
   state.reports = state.reports.filter(({ id }) => id !== reportId);
 }
+
+export function unhideAllReports(): void {
+  state.reports = [];
+}

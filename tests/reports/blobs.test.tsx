@@ -136,6 +136,19 @@ test('Undo brings a hidden report back', async () => {
   expect(getBlobIds(phone)).toEqual([report.id]);
 });
 
+test('Settings brings hidden reports back', async () => {
+  const phone = await launchOverCoast();
+  await tapBlob(phone, [report.id]);
+  await fireEvent.press(await screen.findByRole('button', { name: 'Hide this report' }));
+  await launchApp(phone, '/settings');
+  await showArea(phone, -122.3);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Show 1 hidden report' }));
+  await advanceTime(100);
+
+  expect(getBlobIds(phone)).toEqual([report.id]);
+});
+
 test('a report that its author deleted says so and leaves the map', async () => {
   const phone = await launchOverCoast();
   phone.server.reports.clear();

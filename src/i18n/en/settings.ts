@@ -11,4 +11,6 @@ export const settings = {
   display: 'Display',
   appearance: { label: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
   windLayer: { title: 'Wind flow', description: 'Show the wind moving over the water' },
+  showHiddenReports_one: 'Show 1 hidden report',
+  showHiddenReports_other: 'Show {{count}} hidden reports',
 } as const;

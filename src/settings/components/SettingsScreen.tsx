@@ -4,6 +4,7 @@ import { AboutMenu } from '@/about/components/AboutMenu';
 import { Sheet } from '@/ui/Sheet';
 
 import { DisplaySettings } from './DisplaySettings';
+import { HiddenReportsSetting } from './HiddenReportsSetting';
 import { UnitSettings } from './UnitSettings';
 
 export function SettingsScreen() {
@@ -12,6 +13,7 @@ export function SettingsScreen() {
     <Sheet title={t('settings.title')}>
       <UnitSettings />
       <DisplaySettings />
+      <HiddenReportsSetting />
       <AboutMenu />
     </Sheet>
   );
