@@ -8,8 +8,8 @@ import { IconButton } from './IconButton';
 import type { Palette } from './palette';
 import { IsFormSheetContext } from './RouteFrame';
 import { Skeleton } from './Skeleton';
-import { Text } from './Text';
-import { createThemedStyles, SCREEN_MARGIN } from './theme';
+import { Text, useTextStyle } from './Text';
+import { createThemedStyles, SCREEN_MARGIN, useIsLargeText } from './theme';
 import { useIsCompactWidth } from './useIsCompactWidth';
 
 export interface SheetHeaderProps {
@@ -35,6 +35,15 @@ export function SheetHeader({
   // iOS draws the grabber and keeps a modal below the status bar; Android does neither.
   const isIos = Platform.OS === 'ios';
   const marginTop = isFormSheet || isIos ? 0 : insets.top;
+  const maxTitleScale = isCompact ? 1.2 : undefined;
+  const titleHeight = useTextStyle('title', maxTitleScale).lineHeight;
+  // Beside the buttons, a subtitle would wrap.
+  const isSubtitleBelow = useIsLargeText() || isCompact;
+  const subtitleText = subtitle !== undefined && (
+    <Text variant="caption" color={subtitleColor} maxScale={1.5}>
+      {subtitle}
+    </Text>
+  );
 
   return (
     <View collapsable={false} style={[styles.header, { marginTop }]}>
@@ -43,38 +52,32 @@ export function SheetHeader({
           <View style={styles.grabber} />
         </View>
       )}
-      <View style={styles.titles}>
-        {title === null ? (
-          <Skeleton width={150} height={25} />
-        ) : (
-          <Text role="heading" variant="title" numberOfLines={2}>
-            {title}
-          </Text>
-        )}
-        {subtitle !== undefined && (
-          <Text variant="caption" color={subtitleColor} maxScale={1.5}>
-            {subtitle}
-          </Text>
-        )}
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          {title === null ? (
+            <Skeleton width={150} height={titleHeight} />
+          ) : (
+            <Text role="heading" variant="title" maxScale={maxTitleScale} numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+          {!isSubtitleBelow && subtitleText}
+        </View>
+        <View style={[styles.actions, isCompact && styles.compactActions]}>
+          {actions}
+          <IconButton icon="close" label={t('common.close')} onPress={() => router.back()} />
+        </View>
       </View>
-      <View style={[styles.actions, isCompact && styles.compactActions]}>
-        {actions}
-        <IconButton icon="close" label={t('common.close')} onPress={() => router.back()} />
-      </View>
+      {isSubtitleBelow && <View style={styles.subtitleRow}>{subtitleText}</View>}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
-    header: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      columnGap: 10,
-      paddingHorizontal: SCREEN_MARGIN,
-      paddingTop: 18,
-      paddingBottom: 12,
-    },
+    header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 18, paddingBottom: 12 },
+    row: { flexDirection: 'row', alignItems: 'center', columnGap: 10 },
+    subtitleRow: { paddingHorizontal: 4 },
     grabberRow: { position: 'absolute', top: 6, left: 0, right: 0, alignItems: 'center' },
     grabber: {
       width: 36,

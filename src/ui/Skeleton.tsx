@@ -20,7 +20,7 @@ export function Skeleton({ width = '100%', height, radius = 6 }: SkeletonProps) 
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const backgroundColor = usePalette().controlFill;
+  const backgroundColor = usePalette().skeleton;
   return (
     <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]} />
   );

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import type { Palette } from './palette';
-import { Text } from './Text';
+import { Text, useTextStyle } from './Text';
 import { CARD_GAP, useIsLargeText } from './theme';
 import { Touchable } from './Touchable';
 import { ValueText } from './ValueText';
+
+export const TILE_VERTICAL_PADDING = 10;
 
 interface StatTileProps {
   title: string;
@@ -32,6 +34,7 @@ export function StatTile({
   detailIcon,
   onPress,
 }: StatTileProps) {
+  const { lineHeight } = useTextStyle('caption');
   const label = [title, quantity.spoken, spokenDetail].filter(Boolean).join(', ');
   const card = (
     <Card style={styles.card}>
@@ -44,7 +47,9 @@ export function StatTile({
       </View>
       {detail !== undefined && (
         <View style={styles.detail}>
-          {detailIcon}
+          {detailIcon && (
+            <View style={[styles.detailIcon, { height: lineHeight }]}>{detailIcon}</View>
+          )}
           <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.detailText}>
             {detail}
           </Text>
@@ -75,8 +80,10 @@ const styles = StyleSheet.create({
   tiles: { gap: CARD_GAP },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
-  card: { flexGrow: 1, paddingVertical: 10 },
+  card: { flexGrow: 1, paddingVertical: TILE_VERTICAL_PADDING },
   value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  // Stays beside the first line of a detail that wraps.
+  detailIcon: { alignSelf: 'flex-start', justifyContent: 'center' },
   detailText: { flexShrink: 1 },
 });

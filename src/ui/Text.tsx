@@ -33,7 +33,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Sizes are scaled here, not natively, so that text and layout follow one FontScaleContext. */
-export function useTextStyle(variant: TextVariant, maxScale = Infinity): TextStyle {
+export function useTextStyle(variant: TextVariant, maxScale = Infinity) {
   const metrics = VARIANTS[variant];
   const scale = Math.min(use(FontScaleContext), metrics.maxScale, maxScale);
   return {
@@ -41,7 +41,7 @@ export function useTextStyle(variant: TextVariant, maxScale = Infinity): TextSty
     lineHeight: metrics.lineHeight * scale,
     fontWeight: metrics.weight,
     fontVariant: ['tabular-nums'],
-  };
+  } satisfies TextStyle;
 }
 
 export function Text({

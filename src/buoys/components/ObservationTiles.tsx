@@ -13,9 +13,10 @@ export function ObservationTiles({ observation }: { observation: BuoyObservation
   const formatter = useFormatter();
   const { formatHeight, formatPeriod, formatTemperature, formatWindSpeed } = formatter;
   const isLargeText = useIsLargeText();
-  const isTileNarrow = useIsCompactWidth() && !isLargeText;
-  // The degrees do not fit on a narrow tile's line.
-  const formatDirection = isTileNarrow ? formatter.formatCompassPoint : formatter.formatDirection;
+  const isCompact = useIsCompactWidth();
+  const isTileNarrow = isCompact && !isLargeText;
+  // The degrees do not fit on a small phone's line.
+  const formatDirection = isCompact ? formatter.formatCompassPoint : formatter.formatDirection;
   const { wvht, dpd, mwd, wspd, wdir, gst, wtmp, atmp } = observation;
 
   function describeWaves(form: keyof Phrase): string {
