@@ -20,7 +20,9 @@ async function openBuoy(phone = createPhoneWithBuoys()) {
 
 function expectTilesAndChartToShowNewRow() {
   expect(screen.getByLabelText(/^Wave height, 3.1 meters/)).toBeOnTheScreen();
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /14:10, Buoy 3.1 meters/ });
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    text: /06:10 local, Buoy 3.1 meters/,
+  });
 }
 
 test('a history that is newer than the list updates the tiles and the chart', async () => {

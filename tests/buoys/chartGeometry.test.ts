@@ -92,6 +92,7 @@ describe('layout', () => {
       unit,
       startTime: nowTime - 72 * millisecondsInHour,
       nowTime,
+      timeZone: 'America/Los_Angeles',
       width: 330,
     });
 
@@ -106,13 +107,13 @@ describe('layout', () => {
     expect(layout.getY(10)).toBeGreaterThan(PLOT_BOTTOM);
   });
 
-  test('days are bounded by midnight', () => {
+  test('days are bounded by the buoy’s midnight', () => {
     const { days, getTime } = createLayout('height', 'feet', 1);
     const boundaries = days.slice(1).map(({ startX }) => new Date(Math.round(getTime(startX))));
     expect(boundaries).toEqual([
-      new Date('2027-02-18'),
-      new Date('2027-02-19'),
-      new Date('2027-02-20'),
+      new Date('2027-02-18T08:00Z'),
+      new Date('2027-02-19T08:00Z'),
+      new Date('2027-02-20T08:00Z'),
     ]);
   });
 });

@@ -21,7 +21,7 @@ test('starts on the latest observation, with the model at the same time', async 
   const chart = await openChart();
 
   expect(chart).toHaveAccessibilityValue({
-    text: 'Saturday 13:50, Buoy 2.3 meters, Model 2.0 meters',
+    text: 'Saturday 05:50 local, Buoy 2.3 meters, Model 2.0 meters',
   });
 });
 
@@ -30,7 +30,7 @@ test('scrubbing selects the closest observation', async () => {
 
   await fireEvent(chart, 'scrub', 0);
 
-  expect(chart).toHaveAccessibilityValue({ text: 'Saturday 11:50, Buoy 1.5 meters' });
+  expect(chart).toHaveAccessibilityValue({ text: 'Saturday 03:50 local, Buoy 1.5 meters' });
 });
 
 test('scrubbing past now reads the forecast', async () => {
@@ -38,7 +38,9 @@ test('scrubbing past now reads the forecast', async () => {
 
   await fireEvent(chart, 'scrub', CHART_WIDTH);
 
-  expect(chart).toHaveAccessibilityValue({ text: 'Saturday 15:00 · forecast, Model 2.6 meters' });
+  expect(chart).toHaveAccessibilityValue({
+    text: 'Saturday 07:00 local · forecast, Model 2.6 meters',
+  });
 });
 
 test('scrubbing ticks once for each new hour', async () => {
@@ -67,7 +69,7 @@ test('a screen reader steps back by an hour', async () => {
 
   await fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
-  expect(chart).toHaveAccessibilityValue({ text: 'Saturday 12:50, Buoy 1.9 meters' });
+  expect(chart).toHaveAccessibilityValue({ text: 'Saturday 04:50 local, Buoy 1.9 meters' });
 });
 
 test.each([
@@ -79,7 +81,7 @@ test.each([
 
   await fireEvent.press(screen.getByRole('radio', { name }));
 
-  expect(chart).toHaveAccessibilityValue({ text: `Saturday 13:50, ${expected}` });
+  expect(chart).toHaveAccessibilityValue({ text: `Saturday 05:50 local, ${expected}` });
 });
 
 test('a series without observations says so', async () => {

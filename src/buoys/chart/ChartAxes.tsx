@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +13,7 @@ export function ChartAxes({ layout: { valueTicks, days, nowX } }: { layout: Char
   const { t } = useTranslation();
   const dayLabels = days
     .filter(({ startX, endX }) => endX - startX >= TIME_LABEL_WIDTH)
-    .map(({ date, startX, endX }) => ({ date, x: (startX + endX) / 2 }))
+    .map(({ label, startX, endX }) => ({ label, x: (startX + endX) / 2 }))
     .filter(({ x }) => Math.abs(x - nowX) >= TIME_LABEL_WIDTH);
 
   return (
@@ -30,15 +29,15 @@ export function ChartAxes({ layout: { valueTicks, days, nowX } }: { layout: Char
           {label}
         </Text>
       ))}
-      {dayLabels.map(({ date, x }) => (
+      {dayLabels.map(({ label, x }) => (
         <Text
-          key={date.getTime()}
+          key={label}
           variant="caption"
           color="secondaryText"
           maxScale={1}
           style={[styles.timeLabel, { left: x }]}
         >
-          {format(date, 'EEE')}
+          {label}
         </Text>
       ))}
       <Text variant="label" maxScale={1} style={[styles.timeLabel, { left: nowX }]}>

@@ -40,7 +40,7 @@ export function ChartCursor({
   // Null follows the latest observation as new ones arrive.
   const [selectedTime, setSelectedTime] = useState<number | null>(null);
   const reading = findClosestReading(readings, selectedTime ?? latestReading.time) ?? latestReading;
-  const text = useReadingText(reading, measure, series);
+  const text = useReadingText(reading, measure, series, layout.timeZone);
 
   function selectReading(next: Reading | undefined) {
     if (!next) return;

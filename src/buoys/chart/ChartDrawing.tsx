@@ -72,8 +72,8 @@ export function ChartDrawing({ series, layout }: ChartDrawingProps) {
         {valueTicks.map(({ y, label }) => (
           <Line key={label} x1={0} x2={plotWidth} y1={y} y2={y} />
         ))}
-        {days.slice(1).map(({ date, startX }) => (
-          <Line key={date.getTime()} x1={startX} x2={startX} y1={PLOT_TOP} y2={PLOT_BOTTOM + 5} />
+        {days.slice(1).map(({ label, startX }) => (
+          <Line key={label} x1={startX} x2={startX} y1={PLOT_TOP} y2={PLOT_BOTTOM + 5} />
         ))}
       </G>
       <Path

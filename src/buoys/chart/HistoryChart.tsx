@@ -22,13 +22,13 @@ const EMPTY_ICONS = {
   windSpeed: 'wind',
 } as const;
 
-export function HistoryChart({
-  history,
-  measure,
-}: {
+interface HistoryChartProps {
   history: BuoyHistory;
   measure: ChartMeasure;
-}) {
+  timeZone: string;
+}
+
+export function HistoryChart({ history, measure, timeZone }: HistoryChartProps) {
   const { t } = useTranslation();
   const unit = useFormatter().displayUnits[measure];
   const nowTime = useNow().getTime();
@@ -49,7 +49,7 @@ export function HistoryChart({
     );
   }
 
-  const layout = createChartLayout({ series, measure, unit, startTime, nowTime, width });
+  const layout = createChartLayout({ series, measure, unit, startTime, nowTime, timeZone, width });
   return (
     <ChartCursor
       measure={measure}

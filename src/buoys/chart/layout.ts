@@ -1,7 +1,8 @@
-import { extent, pairs } from 'd3-array';
+import { extent, pairs, range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { eachDayOfInterval } from 'date-fns';
 
+import { getWallClock, getZonedDayIndex, getZonedHour } from '@/forecast/zonedTime';
+import { formatUtcDay } from '@/format/time';
 import { convertToUnit, type Unit } from '@/format/units';
 
 import type { ChartMeasure, ChartSeries } from './series';
@@ -21,6 +22,7 @@ interface LayoutInput {
   unit: Unit;
   startTime: number;
   nowTime: number;
+  timeZone: string;
   width: number;
 }
 
@@ -30,13 +32,14 @@ function getValueDomain(displayValues: number[], measure: ChartMeasure): [number
   return [minimum - MIN_VALUE_SPAN / 2, maximum + MIN_VALUE_SPAN / 2];
 }
 
-/** Maps times and SI values to points. Ticks are round in `unit`; days are the phone's. */
+/** Maps times and SI values to points. Ticks are round in `unit`; days are those of `timeZone`. */
 export function createChartLayout({
   series,
   measure,
   unit,
   startTime,
   nowTime,
+  timeZone,
   width,
 }: LayoutInput) {
   const samples = Object.values(series).flat();
@@ -49,8 +52,10 @@ export function createChartLayout({
   const valueScale = scaleLinear(valueDomain, [PLOT_BOTTOM, PLOT_TOP]).nice(VALUE_TICK_COUNT);
   const formatTick = valueScale.tickFormat(VALUE_TICK_COUNT, '~f');
 
-  const dayStarts = eachDayOfInterval({ start: startTime, end: endTime });
+  const dayCount = getZonedDayIndex(endTime, timeZone) - getZonedDayIndex(startTime, timeZone) + 1;
+  const dayStarts = range(dayCount).map((offset) => getZonedHour(startTime, timeZone, 0, offset));
   return {
+    timeZone,
     plotWidth,
     nowX: timeScale(nowTime),
     getX: (time: number) => timeScale(time),
@@ -59,10 +64,10 @@ export function createChartLayout({
     valueTicks: valueScale
       .ticks(VALUE_TICK_COUNT)
       .map((value) => ({ y: valueScale(value), label: formatTick(value) })),
-    days: pairs([...dayStarts, new Date(endTime)], (date, nextDate) => ({
-      date,
-      startX: timeScale(date),
-      endX: timeScale(nextDate),
+    days: pairs([...dayStarts, endTime], (time, nextTime) => ({
+      label: formatUtcDay(getWallClock(time, timeZone), 'EEE'),
+      startX: timeScale(time),
+      endX: timeScale(nextTime),
     })),
   };
 }

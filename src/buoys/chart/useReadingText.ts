@@ -1,24 +1,29 @@
-import { format } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import { formatQuantity } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
 
+import { useLocalTimeText } from '../hooks/useLocalTimeText';
 import type { Reading } from './readings';
 import type { ChartMeasure, ChartSeries } from './series';
 
 const LINE_NAMES = ['observed', 'gust', 'model'] as const;
 
 /** A reading in words: its main value and time, one legend entry per drawn line, and its speech. */
-export function useReadingText(reading: Reading, measure: ChartMeasure, series: ChartSeries) {
+export function useReadingText(
+  reading: Reading,
+  measure: ChartMeasure,
+  series: ChartSeries,
+  timeZone: string,
+) {
   const { t } = useTranslation();
-  const { displayUnits, formatTime } = useFormatter();
+  const { displayUnits } = useFormatter();
+  const formatLocalTime = useLocalTimeText(timeZone);
   const formatValue = (value: number | null) =>
     formatQuantity(t, measure, displayUnits[measure], value);
 
-  const date = new Date(reading.time);
-  const describeTime = (weekdayPattern: string) => {
-    const time = `${format(date, weekdayPattern)} ${formatTime(date)}`;
+  const describeTime = (weekdayPattern: 'EEE' | 'EEEE') => {
+    const time = formatLocalTime(reading.time, weekdayPattern);
     return reading.observed === null ? t('buoys.chart.forecastTime', { time }) : time;
   };
   const lines = LINE_NAMES.filter((name) => series[name].length > 0).map((name) => ({

@@ -4,14 +4,13 @@ import { useCachedDataMessage } from '@/format/useCachedDataMessage';
 import { useFormatter } from '@/format/useFormatter';
 import { getDistanceMeters } from '@/geo/coordinates';
 import { useMapSelection } from '@/map/hooks/useMapSelection';
+import { getTimeZone } from '@/places/timeZone';
 import { useRecordRecent } from '@/saved/hooks/useRecordRecent';
 import { LoadError } from '@/ui/LoadError';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { StateMessage } from '@/ui/StateMessage';
-import { useIsLargeText } from '@/ui/theme';
 import { useBackToMapAction } from '@/ui/useBackToMapAction';
-import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import { useBuoyDetail } from '../hooks/useBuoyDetail';
 import { useGrantedFix } from '../hooks/useGrantedFix';
@@ -29,9 +28,6 @@ export function BuoyDetail({ id }: { id: string }) {
   const { formatDistance } = useFormatter();
   const { buoy, history, listQuery, historyQuery } = useBuoyDetail(id);
   const cachedDataMessage = useCachedDataMessage(history ? historyQuery : listQuery);
-  const isCompact = useIsCompactWidth();
-  const isLargeText = useIsLargeText();
-  const separator = isCompact || isLargeText ? '\n' : ' · ';
   const fix = useGrantedFix();
   useMapSelection(buoy ? { kind: 'buoy', id } : null, buoy ?? null);
   useRecordRecent(buoy ? { kind: 'buoy', id, name: buoy.name } : null);
@@ -62,21 +58,21 @@ export function BuoyDetail({ id }: { id: string }) {
     );
   }
 
+  const timeZone = getTimeZone(buoy);
   const distance = fix && formatDistance(getDistanceMeters(fix, buoy)).text;
   return (
     <Sheet
       title={buoy.name}
-      subtitle={
-        distance ? `${station}${separator}${t('buoys.distanceAway', { distance })}` : station
-      }
+      subtitle={distance ? `${station} · ${t('buoys.distanceAway', { distance })}` : station}
       actions={<BuoyActions buoy={buoy} />}
     >
       {cachedDataMessage && <Notice icon="offline" text={cachedDataMessage} />}
-      <ObservationAge buoy={buoy} />
+      <ObservationAge buoy={buoy} timeZone={timeZone} />
       <ObservationTiles observation={buoy.latestObservation} />
       <HistoryCard
         key={id}
         history={history}
+        timeZone={timeZone}
         isError={historyQuery.isError}
         onRetry={() => void historyQuery.refetch()}
       />

@@ -17,11 +17,12 @@ const CONTENT_HEIGHT = 54 + CHART_HEIGHT;
 
 interface HistoryCardProps {
   history: BuoyHistory | undefined;
+  timeZone: string;
   isError: boolean;
   onRetry: () => void;
 }
 
-export function HistoryCard({ history, isError, onRetry }: HistoryCardProps) {
+export function HistoryCard({ history, timeZone, isError, onRetry }: HistoryCardProps) {
   const { t } = useTranslation();
   const [measure, setMeasure] = useState<ChartMeasure>('height');
   const segments = CHART_MEASURES.map((value) => ({
@@ -39,7 +40,7 @@ export function HistoryCard({ history, isError, onRetry }: HistoryCardProps) {
         onChange={setMeasure}
       />
       <View style={styles.content}>
-        {history && <HistoryChart history={history} measure={measure} />}
+        {history && <HistoryChart history={history} measure={measure} timeZone={timeZone} />}
         {!history && isError && <LoadError onRetry={onRetry} />}
         {!history && !isError && (
           <View accessible aria-busy aria-label={t('common.loading')} style={styles.skeleton}>

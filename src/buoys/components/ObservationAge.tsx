@@ -7,9 +7,12 @@ import { useNow } from '@/format/useNow';
 import { Badge } from '@/ui/Badge';
 import { Text } from '@/ui/Text';
 
-export function ObservationAge({ buoy }: { buoy: Buoy }) {
+import { useLocalTimeText } from '../hooks/useLocalTimeText';
+
+export function ObservationAge({ buoy, timeZone }: { buoy: Buoy; timeZone: string }) {
   const { t } = useTranslation();
-  const { formatAge, formatTimestamp } = useFormatter();
+  const { formatAge } = useFormatter();
+  const formatLocalTime = useLocalTimeText(timeZone);
   const now = useNow();
   const date = new Date(buoy.lastObsTime);
 
@@ -20,7 +23,7 @@ export function ObservationAge({ buoy }: { buoy: Buoy }) {
         {t('buoys.detail.observed', { age: formatAge(date, now) })}
       </Text>
       <Text maxScale={1.5} variant="caption" color="secondaryText">
-        {formatTimestamp(date, now)}
+        {formatLocalTime(date.getTime())}
       </Text>
     </View>
   );
