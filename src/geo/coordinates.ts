@@ -30,6 +30,12 @@ export function roundCoordinates({ lat, lon }: Coordinates, decimalCount: number
   return { lat: Number(lat.toFixed(decimalCount)), lon: Number(lon.toFixed(decimalCount)) };
 }
 
+/** Returns the nearest point of a grid whose lines are `stepDegrees` apart. */
+export function snapCoordinates({ lat, lon }: Coordinates, stepDegrees: number): Coordinates {
+  const snap = (degrees: number) => Math.round(degrees / stepDegrees) * stepDegrees;
+  return { lat: snap(lat), lon: wrapLongitude(snap(lon)) };
+}
+
 /** Great-circle distance by the haversine formula. */
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   const haversine =

@@ -1,4 +1,4 @@
-import { wrapLongitude } from '@/geo/coordinates';
+import { snapCoordinates } from '@/geo/coordinates';
 
 import type { Camera } from './messages';
 
@@ -10,8 +10,10 @@ const COARSE_STEP_DEGREES = 0.25;
 
 /** Snaps to 0.25° and zoom 8 or less, so that a stored or shared camera cannot locate the user. */
 export function coarsenCamera({ lat, lon, zoom }: Camera): Camera {
-  const snap = (degrees: number) => Math.round(degrees / COARSE_STEP_DEGREES) * COARSE_STEP_DEGREES;
-  return { lat: snap(lat), lon: wrapLongitude(snap(lon)), zoom: Math.min(zoom, COASTAL_ZOOM) };
+  return {
+    ...snapCoordinates({ lat, lon }, COARSE_STEP_DEGREES),
+    zoom: Math.min(zoom, COASTAL_ZOOM),
+  };
 }
 
 /** The ocean beside the phone's time zone, which needs no location permission. */
