@@ -124,7 +124,10 @@ export const about = {
         name: '© OpenStreetMap contributors',
         credit: 'Coastlines. Open Database License (ODbL).',
       },
-      geoNames: { name: 'GeoNames', credit: 'Town names and positions, filtered. CC BY 4.0.' },
+      geoNames: {
+        name: 'GeoNames',
+        credit: 'Town and county names and positions, filtered. CC BY 4.0.',
+      },
       gshhg: {
         name: 'GSHHG',
         credit:
@@ -132,7 +135,7 @@ export const about = {
       },
       naturalEarth: {
         name: 'Natural Earth',
-        credit: 'Borders, lakes and sea names. Public domain.',
+        credit: 'Borders, lakes, and the names of seas, islands and capes. Public domain.',
       },
       neaps: {
         name: 'Neaps tide database',
