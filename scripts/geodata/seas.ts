@@ -8,6 +8,7 @@ import path from 'node:path';
 
 import { SEA_CELLS_PER_DEGREE } from '@/places/seaNames';
 
+import { queryFeatures, SEA_NAME_SQL } from './naturalEarth';
 import { internValue, writeTextAsset } from './writeTextAsset';
 
 const WIDTH = 360 * SEA_CELLS_PER_DEGREE;
@@ -15,12 +16,8 @@ const HEIGHT = 180 * SEA_CELLS_PER_DEGREE;
 /** Natural Earth's coast is coarser than the basemap's, so seas grow this many cells inland. */
 const GROWTH_CELL_COUNT = 6;
 
-// `name_en` drops "North" and "South" from the oceans, and `name` is in capitals for some of them.
 const SEA_QUERY = `
-  SELECT geometry, CASE WHEN featurecla = 'ocean' AND name <> upper(name) THEN name
-                        WHEN name IN ('Cook Inlet', 'Hangzhou Bay', 'Amazon River') THEN name
-                        WHEN name = 'Kaliningrad' THEN 'Vistula Lagoon'
-                        ELSE name_en END AS label
+  SELECT geometry, ${SEA_NAME_SQL} AS label
   FROM ne_10m_geography_marine_polys WHERE name <> '' ORDER BY ST_Area(geometry) DESC`;
 const LAKE_QUERY = `
   SELECT geometry, name AS label FROM ne_10m_lakes
@@ -30,12 +27,9 @@ const nameIndexes = new Map<string, number>();
 
 /** Returns a raster of 1-based name numbers. Later (smaller) polygons cover earlier ones. */
 function rasterize(sourceDirectory: string, query: string, extraOptions: string[]): Uint16Array {
-  const sourceOptions = ['-dialect', 'SQLite', '-sql', query, sourceDirectory];
-  const collection: GeoJSON.FeatureCollection = JSON.parse(
-    execFileSync('ogr2ogr', ['-f', 'GeoJSON', '/vsistdout/', ...sourceOptions], {
-      encoding: 'utf8',
-      maxBuffer: Infinity,
-    }),
+  const collection = queryFeatures<GeoJSON.Geometry, GeoJSON.GeoJsonProperties>(
+    sourceDirectory,
+    query,
   );
   for (const feature of collection.features) {
     feature.properties = { number: internValue(nameIndexes, feature.properties?.label) + 1 };

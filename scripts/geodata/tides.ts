@@ -1,41 +1,13 @@
 // Generates assets/geodata/tide-stations.tsv from @neaps/tide-database.
 // Usage: npm ci --prefix scripts/geodata && npx tsx scripts/geodata/tides.ts
-import type { Station as PredictorStation } from '@neaps/tide-predictor';
-import { groupSort, sort, sum } from 'd3-array';
+import { groupSort } from 'd3-array';
 
+import { getMeanLevelMeters, readTideStations, type Station } from './tideDatabase';
 import { internValue, writeTextAsset } from './writeTextAsset';
 
-// The app's `npm ci` does not install this package, so tsc and ESLint must not resolve it.
-const DATABASE_PACKAGE = '@neaps/tide-database';
-
-interface Station extends PredictorStation {
-  kind: 'tide' | 'current';
-  attribution: string;
-  license: { commercial_use: boolean };
-}
-
 const MIN_AMPLITUDE_METERS = 0.002;
-/** Below this sum of the main constituents a gauge is on a lake or river with no tide to show. */
-const MIN_TIDAL_AMPLITUDE_METERS = 0.03;
-const MAIN_CONSTITUENTS = ['M2', 'S2', 'K1', 'O1'];
 
 const round = (value: number, decimalCount: number) => Number(value.toFixed(decimalCount));
-
-function getMeanLevelMeters({ datums, chart_datum: chartDatum = '' }: Station): number {
-  return (datums.MSL ?? NaN) - (datums[chartDatum] ?? NaN);
-}
-
-function isUsable(station: Station): boolean {
-  const tidalAmplitude = sum(station.harmonic_constituents, ({ name, amplitude }) =>
-    MAIN_CONSTITUENTS.includes(name) ? amplitude : 0,
-  );
-  return (
-    station.kind === 'tide' &&
-    station.license.commercial_use &&
-    Number.isFinite(getMeanLevelMeters(station)) &&
-    tidalAmplitude >= MIN_TIDAL_AMPLITUDE_METERS
-  );
-}
 
 function getConstituents(station: Station) {
   return station.harmonic_constituents.filter(({ amplitude }) => amplitude >= MIN_AMPLITUDE_METERS);
@@ -62,8 +34,7 @@ function formatOffsets({ offsets }: Station): string {
 }
 
 async function generateTides(): Promise<void> {
-  const database: { stations: Station[] } = await import(DATABASE_PACKAGE);
-  const stations = sort(database.stations.filter(isUsable), (station) => station.latitude);
+  const stations = await readTideStations();
   // The commonest constituents come first, so that most rows end early.
   const constituentNames = groupSort(
     stations.flatMap(getConstituents),

@@ -1,9 +1,9 @@
 import { type Coordinates, getDistanceMeters } from '@/geo/coordinates';
 import type { AssetReader } from '@/platform/assets';
 
-import { createTileLoader } from './basemapTiles';
+import { createTileLoader, Surface } from './basemapTiles';
 import { findNearestShore } from './nearestShore';
-import { isLand } from './renderSurfaceMask';
+import { findSurface, isLand } from './renderSurfaceMask';
 import { createSeaNameFinder } from './seaNames';
 import { findShoreFacing } from './shoreFacing';
 import { findWaterPoint } from './waterPoint';
@@ -14,6 +14,8 @@ const MAX_SHORE_DISTANCE_METERS = 32_000;
 export interface Coastline {
   /** Lakes and estuaries are water. */
   isLand(point: Coordinates): Promise<boolean>;
+  /** Harbours, lagoons and the Great Lakes are sea; other lakes are not. */
+  isSea(point: Coordinates): Promise<boolean>;
   /** Distance to the nearest shore, from land or from water. Null beyond 32 km. */
   findShoreDistanceMeters(point: Coordinates): Promise<number | null>;
   /** A point a few hundred metres off a town, open sea preferred. Null beyond 30 km from water. */
@@ -28,6 +30,7 @@ export function createCoastline(assets: AssetReader): Coastline {
   const loadTile = createTileLoader(assets);
   return {
     isLand: (point) => isLand(loadTile, point),
+    isSea: async (point) => (await findSurface(loadTile, point)) === Surface.sea,
     async findShoreDistanceMeters(point) {
       const shore = await findNearestShore(loadTile, point, MAX_SHORE_DISTANCE_METERS);
       return shore && getDistanceMeters(point, shore);

@@ -3,40 +3,54 @@ import {
   getDistanceMeters,
   type Ranked,
   rankByDistance,
+  snapCoordinates,
 } from '@/geo/coordinates';
 
 import type { Coastline } from './coastline';
-import { type Place, type PlaceIndex, SEARCH_RADII_METERS } from './placeIndex';
+import { type PlaceIndex, SEARCH_RADII_METERS } from './placeIndex';
+import { findSpotName } from './spotName';
 
 const WATER_COUNT = 5;
 const MIN_SPACING_METERS = 5_000;
 /** Towns farther inland lead to the same water as their seaside neighbours. */
 const MAX_COAST_DISTANCE_METERS = 3_000;
+/** About 2 km. A water's position reaches the server and Recent, so it must not give away the fix. */
+const ORIGIN_STEP_DEGREES = 0.02;
 
-/** The water off a coastal place. The coordinates are in the water. */
+/** A point in the water, with the name of its town, island or sea. */
 export interface Water extends Coordinates {
-  place: Place;
+  name: string;
 }
 
-/** Returns the waters off the 5 nearest seaside places that are at least 5 km apart, nearest first. */
+/**
+ * Returns 5 waters with different names that are at least 5 km apart, nearest first: the sea
+ * beside `origin` when it is within 30 km, and the waters off the nearest seaside places.
+ */
 export async function findNearestWaters(
   placeIndex: PlaceIndex,
   coastline: Coastline,
   origin: Coordinates,
 ): Promise<Ranked<Water>[]> {
   const waters: Water[] = [];
+  const isListed = (name: string) => waters.some((water) => water.name === name);
+  const isCovered = (point: Coordinates) =>
+    waters.some((water) => getDistanceMeters(water, point) < MIN_SPACING_METERS);
+
+  async function addWater(point: Coordinates | null): Promise<void> {
+    if (!point || isCovered(point)) return;
+    // The open sea may lie off another town, whose name Spot Detail will show.
+    const { name } = await findSpotName(placeIndex, coastline, point);
+    if (!isListed(name)) waters.push({ ...point, name });
+  }
+
+  await addWater(await findLocalSea(coastline, origin));
   let visitedCount = 0;
   for (const radiusMeters of SEARCH_RADII_METERS) {
     const places = await placeIndex.findWithin(origin, radiusMeters);
-    for (const { item: town } of places.slice(visitedCount)) {
-      if (town.coastDistanceMeters > MAX_COAST_DISTANCE_METERS) continue;
-      if (waters.some((water) => areTooClose(water.place, town))) continue;
-      const point = await coastline.findWaterPoint(town);
-      if (!point || waters.some((water) => areTooClose(water, point))) continue;
-      // The open sea may lie off another town, whose name Spot Detail will show.
-      const { item: place } = await placeIndex.findNearest(point);
-      if (waters.some((water) => areTooClose(water.place, place))) continue;
-      waters.push({ ...point, place });
+    for (const { item: place } of places.slice(visitedCount)) {
+      if (place.coastDistanceMeters > MAX_COAST_DISTANCE_METERS) continue;
+      if (isListed(place.name) || isCovered(place)) continue;
+      await addWater(await coastline.findWaterPoint(place));
       if (waters.length === WATER_COUNT) return rankByDistance(origin, waters);
     }
     visitedCount = places.length;
@@ -44,6 +58,10 @@ export async function findNearestWaters(
   return rankByDistance(origin, waters);
 }
 
-function areTooClose(first: Coordinates, second: Coordinates): boolean {
-  return getDistanceMeters(first, second) < MIN_SPACING_METERS;
+async function findLocalSea(
+  coastline: Coastline,
+  origin: Coordinates,
+): Promise<Coordinates | null> {
+  const point = await coastline.findWaterPoint(snapCoordinates(origin, ORIGIN_STEP_DEGREES));
+  return point && (await coastline.isSea(point)) ? point : null;
 }

@@ -1,8 +1,8 @@
 import { type Coordinates, METERS_PER_DEGREE, toRadians, wrapLongitude } from '@/geo/coordinates';
 import { ZERO_OFFSET } from '@/geo/offset';
 
-import { type TileLoader, type TilePolygon, TILES_PER_AXIS } from './basemapTiles';
-import { isWater, type SurfaceMask } from './surfaceMask';
+import { Surface, type TileLoader, type TilePolygon, TILES_PER_AXIS } from './basemapTiles';
+import { getSurface, type SurfaceMask } from './surfaceMask';
 
 /** Web Mercator ends just beyond this latitude. */
 const MAX_LATITUDE = 85;
@@ -50,8 +50,12 @@ export async function renderSurfaceMask(
 }
 
 /** Reads the one cell of the smallest possible mask. */
+export async function findSurface(loadTile: TileLoader, point: Coordinates) {
+  return getSurface(await renderSurfaceMask(loadTile, point, 0, 1), ZERO_OFFSET);
+}
+
 export async function isLand(loadTile: TileLoader, point: Coordinates): Promise<boolean> {
-  return !isWater(await renderSurfaceMask(loadTile, point, 0, 1), ZERO_OFFSET);
+  return (await findSurface(loadTile, point)) === Surface.land;
 }
 
 /** Even-odd scanline fill of the cells whose centres lie in both the polygon and its tile. */

@@ -7,7 +7,7 @@ import type { Subject } from '@/saved/subject';
 const MAX_SAVED_COUNT = 5;
 const MAX_BUOY_COUNT = 6;
 const MAX_PLACE_COUNT = 12;
-/** Fewer towns are listed when buoys match too, so that the buoys below them are in reach. */
+/** Fewer places are listed when buoys match too, so that the buoys below them are in reach. */
 const MAX_PLACE_COUNT_ABOVE_BUOYS = 6;
 /** The first keystroke mounts every row at once, and its results are the least specific. */
 const MAX_GROUP_SIZE_FOR_ONE_CHARACTER = 3;
@@ -28,7 +28,7 @@ export interface SearchResults {
 
 /** What a row opens. */
 export type Destination =
-  Subject | { kind: 'town'; place: Place } | { kind: 'coordinates'; point: Coordinates };
+  Subject | { kind: 'place'; place: Place } | { kind: 'coordinates'; point: Coordinates };
 
 export function findResults(sources: SearchSources, query: string): SearchResults {
   const getLimit = (maxCount: number) =>
@@ -54,6 +54,6 @@ export function getFirstDestination(results: SearchResults): Destination | undef
   const { coordinates, saved, places, buoys } = results;
   if (coordinates?.kind === 'valid') return { kind: 'coordinates', point: coordinates.point };
   if (saved[0]) return saved[0];
-  if (places[0]) return { kind: 'town', place: places[0] };
+  if (places[0]) return { kind: 'place', place: places[0] };
   return buoys[0] && toBuoyDestination(buoys[0]);
 }

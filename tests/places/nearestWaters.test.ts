@@ -13,7 +13,13 @@ const coastline = createCoastline(fileAssetReader);
 describe.each([
   { name: 'Santa Cruz', lat: 36.97, lon: -122.03, nearestKm: [0, 3] },
   { name: 'Sydney', lat: -33.87, lon: 151.21, nearestKm: [0, 8] },
-  { name: 'Taveuni, on the antimeridian', lat: -16.8, lon: -179.99, nearestKm: [0, 90] },
+  { name: 'Taveuni, on the antimeridian', lat: -16.8, lon: -179.99, nearestKm: [0, 3] },
+  { name: 'a shore of Big Sur without a town', lat: 36.02, lon: -121.56, nearestKm: [0, 3] },
+  { name: 'Pipeline', lat: 21.664, lon: -158.053, nearestKm: [0, 3] },
+  { name: 'Nazaré', lat: 39.6, lon: -9.075, nearestKm: [0, 3] },
+  { name: 'Uluwatu', lat: -8.816, lon: 115.088, nearestKm: [0, 3] },
+  { name: 'a boat in mid-ocean', lat: 30, lon: -140, nearestKm: [0, 3] },
+  { name: 'Lake Tahoe, which has no wave data', lat: 39.1, lon: -120.1, nearestKm: [150, 250] },
   { name: 'Denver', lat: 39.74, lon: -104.99, nearestKm: [1_100, 1_350] },
 ])('from $name', (origin) => {
   let waters: Ranked<Water>[];
@@ -40,6 +46,10 @@ describe.each([
     expect(min(distances)).toBeGreaterThanOrEqual(5_000);
   });
 
+  test('lists each name once', () => {
+    expect(new Set(waters.map(({ item }) => item.name)).size).toBe(5);
+  });
+
   test('starts at the nearest coast', () => {
     const [minKm = 0, maxKm = 0] = origin.nearestKm;
     expect(waters[0]?.distanceMeters).toBeGreaterThan(minKm * 1000);
@@ -49,5 +59,11 @@ describe.each([
 
 test('names the water after the town beside it', async () => {
   const [nearest] = await findNearestWaters(placeIndex, coastline, { lat: 36.97, lon: -122.03 });
-  expect(nearest?.item.place.name).toBe('Santa Cruz');
+  expect(nearest?.item.name).toBe('Santa Cruz');
+});
+
+test('two fixes 1 km apart on a remote shore give the same water', async () => {
+  const [first] = await findNearestWaters(placeIndex, coastline, { lat: 36.016, lon: -121.556 });
+  const [second] = await findNearestWaters(placeIndex, coastline, { lat: 36.023, lon: -121.563 });
+  expect(first?.item).toEqual(second?.item);
 });

@@ -34,7 +34,48 @@ test.each([
 });
 
 test.each([
+  ['Lisboa', 'Lisbon'],
+  ['Napoli', 'Naples'],
+  ['genova', 'Genoa'],
+  ['København', 'Copenhagen'],
+  ['Αθήνα', 'Athens'],
+  ['東京', 'Tokyo'],
+  ['Sardegna', 'Sardinia'],
+  ['siargao', 'Dapa'],
+  ['napoli, italy', 'Naples'],
+])('the local name "%s" lists %s first', (query, expected) => {
+  expect(searchPlaces(query)[0]?.name).toBe(expected);
+});
+
+test('an alternate name ranks below a smaller place whose real name matches as well', () => {
+  // Cabral, which is also called Rincón, has more people than Rincón in Puerto Rico.
+  const names = searchPlaces('rincon').map((place) => place.name);
+  expect(names.indexOf('Cabral')).toBeGreaterThan(names.lastIndexOf('Rincón'));
+});
+
+test.each([
+  ['maui', { kind: 'island', name: 'Maui', region: 'Hawaii' }],
+  ['O‘ahu', { kind: 'island', name: 'Oahu', region: 'Hawaii' }],
+  ['bali', { kind: 'island', name: 'Bali', country: 'Indonesia' }],
+  ['taveuni fiji', { kind: 'island', name: 'Taveuni', country: 'Fiji' }],
+  ['fuerteventura', { kind: 'island', name: 'Fuerteventura', country: 'Spain' }],
+  ['canary', { kind: 'islands', name: 'Canary Islands', country: 'Spain' }],
+  ['mentawai', { kind: 'region', country: 'Indonesia' }],
+  ['monterey bay', { kind: 'sea', name: 'Monterey Bay', country: '' }],
+  ['cape hatteras', { kind: 'cape', name: 'Cape Hatteras' }],
+  ['botany bay', { kind: 'station', name: 'Botany Bay' }],
+  ['chinatown', { kind: 'neighborhood', name: 'Chinatown' }],
+])('"%s" lists %o first', (query, expected) => {
+  expect(searchPlaces(query)[0]).toMatchObject(expected);
+});
+
+test('an island is listed once, without the shore points that carry its name', () => {
+  expect(searchPlaces('taveuni')).toHaveLength(1);
+});
+
+test.each([
   ['bali', 'Denpasar'],
+  ['algarve', 'Faro'],
   ['Fiji', 'Suva'],
   ['hawaii', 'Honolulu'],
 ])('the region or country "%s" lists its large town %s near the top', (query, expected) => {
@@ -86,7 +127,8 @@ test.each(['', ' , ', '.*', 'zzzzzz', 'constructor', 'santa cruz, norway', 'a '.
 );
 
 test('the bundled search keys follow the current normalisation', async () => {
-  const records = (await readPlaceTable(fileAssetReader)).rows.map(parsePlaceRow);
+  const { rows, searchOnlyRows } = await readPlaceTable(fileAssetReader);
+  const records = [...rows, ...searchOnlyRows].map(parsePlaceRow);
   const outdated = records.filter(
     ({ name, searchKeys }) => !searchKeys.split('|').includes(toSearchKey(name)),
   );

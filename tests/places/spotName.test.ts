@@ -26,6 +26,27 @@ test('a small place names a spot when the larger town is clearly farther', async
 });
 
 test.each([
+  ['San Francisco', 37.803, -122.39],
+  ['New York City', 40.705, -73.995],
+  ['Honolulu', 21.308, -157.868],
+])('a spot beside the Chinatown of %s has the name of the city', async (name, lat, lon) => {
+  expect(await findSpotName(placeIndex, coastline, { lat, lon })).toMatchObject({ name });
+});
+
+test.each([
+  ['Bondi Beach', -33.894, 151.282],
+  ['Waikīkī', 21.27, -157.83],
+  ['Copacabana', -22.975, -43.18],
+])('the beach district %s names its spot', async (name, lat, lon) => {
+  expect(await findSpotName(placeIndex, coastline, { lat, lon })).toMatchObject({ name });
+});
+
+test('an island without a town names the spots along its shore', async () => {
+  const actual = await findSpotName(placeIndex, coastline, { lat: -16.78, lon: -179.99 });
+  expect(actual).toMatchObject({ kind: 'place', name: 'Taveuni' });
+});
+
+test.each([
   ['North Pacific Ocean', 40, -150],
   ['South Pacific Ocean', -30, -130],
   ['North Pacific Ocean', 20, 180],

@@ -24,7 +24,7 @@ export function WaterRow({ water, distanceMeters }: { water: Water; distanceMete
   const cell = isError ? undefined : data;
   const heightMeters = (isError ? sample?.hs : cell?.hs) ?? null;
   const openWaterLabel = useOpenWaterLabel(water, isError ? sample?.point : cell);
-  const { name } = water.place;
+  const { name } = water;
   const distance = formatDistance(distanceMeters);
 
   function describeWaves(form: keyof Phrase): string | null {

@@ -54,7 +54,7 @@ export function ResultGroups({ results, onOpen }: ResultGroupsProps) {
                 leading={<IconBadge icon="place" />}
                 title={place.name}
                 subtitle={formatRegion(place)}
-                onPress={() => onOpen({ kind: 'town', place })}
+                onPress={() => onOpen({ kind: 'place', place })}
               />
             ))}
           </ListGroup>

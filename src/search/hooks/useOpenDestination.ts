@@ -6,6 +6,7 @@ import { openFromMap } from '@/home/openFromMap';
 import { moveCamera } from '@/map/cameraCommands';
 import { getSpotHref, type DetailHref } from '@/map/sheetLinks';
 import { getGeography } from '@/places/geography';
+import type { Place } from '@/places/placeIndex';
 import { useServices } from '@/platform/services';
 import { findSubjectPoint, getSubjectHref } from '@/saved/subject';
 import { playSelectionHaptic } from '@/ui/haptics';
@@ -16,6 +17,15 @@ import type { Destination } from '../searchResults';
 interface Target {
   href: DetailHref;
   point: Coordinates | undefined;
+  zoom?: number;
+}
+
+/** An island or region that needs a smaller zoom is over about 200 km across. */
+const MIN_ZOOM_OF_SPOT_NAME = 7;
+
+/** One point does not stand for all of Java, so that spot takes the title of a tapped one. */
+function getSpotName({ kind, name, zoom = Infinity }: Place): string | undefined {
+  return kind === 'sea' || zoom >= MIN_ZOOM_OF_SPOT_NAME ? name : undefined;
 }
 
 /** Replaces Search with the destination's sheet and moves the camera there. */
@@ -25,10 +35,10 @@ export function useOpenDestination() {
 
   async function findTarget(destination: Destination): Promise<Target> {
     switch (destination.kind) {
-      case 'town': {
+      case 'place': {
         const { place } = destination;
         const point = (await getGeography(services).coastline.findWaterPoint(place)) ?? place;
-        return { href: getSpotHref(point, place.name), point };
+        return { href: getSpotHref(point, getSpotName(place)), point, zoom: place.zoom };
       }
       case 'coordinates':
         return { href: getSpotHref(destination.point), point: destination.point };
@@ -48,8 +58,8 @@ export function useOpenDestination() {
     playSelectionHaptic();
     // This callback runs only for the last tap, and not after Search has closed.
     mutate(destination, {
-      onSuccess({ href, point }) {
-        if (point) moveCamera(point);
+      onSuccess({ href, point, zoom }) {
+        if (point) moveCamera(point, zoom);
         // On iOS, react-native-screens presents the sheet once the modal's dismissal has ended.
         openFromMap(href);
       },
