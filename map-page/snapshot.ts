@@ -2,6 +2,7 @@ import type { Map as MapLibreMap } from 'maplibre-gl';
 
 import type { MapScene, SnapshotRequest } from '@/map/messages';
 
+import { addEdgeMargin } from './basemap/edgeMargin';
 import { moveCamera } from './camera';
 import { MapView } from './MapView';
 import type { ModelFields } from './textures/field';
@@ -35,7 +36,10 @@ export async function renderSnapshot(
     view = new MapView({ container, camera, scene, pixelRatio });
     const { basemap } = view;
     // The camera's offset depends on the projection, which the style sets.
-    basemap.map.once('style.load', () => moveCamera(basemap, scene, camera, camera.zoom));
+    basemap.map.once('style.load', () => {
+      moveCamera(basemap, scene, camera, camera.zoom);
+      addEdgeMargin(basemap);
+    });
     await waitUntilIdle(basemap.map);
     view.setFields(fields);
 

@@ -15,10 +15,13 @@ export type Icon =
       color: string;
     }
   | { kind: 'reportCount'; count: number; hasCore: boolean }
+  | { kind: 'spacer' }
   | { kind: 'spot' }
   | { kind: 'modelPoint' };
 
 type Context = OffscreenCanvasRenderingContext2D;
+
+export const SPACER_SIZE = 12;
 
 const INK = palettes.light.text;
 const WHITE = '#FFFFFF';
@@ -64,6 +67,9 @@ export function drawIcon(iconId: string, pixelRatio: number): ImageData {
       setSize(24);
       if (icon.count > 1) drawReportCount(context, icon.count);
       else if (icon.hasCore) drawReportCore(context);
+      break;
+    case 'spacer':
+      setSize(SPACER_SIZE);
       break;
     case 'spot':
       setSize(40);

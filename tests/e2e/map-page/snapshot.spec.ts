@@ -4,7 +4,15 @@ import type { SnapshotRequest } from '@/map/messages';
 import { palettes } from '@/ui/palette';
 import { getHeightColor } from '@/waves/heightScale';
 
-import { CENTER, countPixels, expectColor, NEVADA_DESERT, OPEN_PACIFIC, test } from './fixtures';
+import {
+  CENTER,
+  countPixels,
+  expectColor,
+  NEVADA_DESERT,
+  OPEN_PACIFIC,
+  readPixels,
+  test,
+} from './fixtures';
 import type { MapPageHarness } from './MapPageHarness';
 import { createUniformTextures } from './textures';
 
@@ -60,6 +68,20 @@ test('leaves out report blobs', async ({ map, page }) => {
   await showSnapshot(map, { camera: NEVADA_DESERT });
 
   await expectColor(page, palettes.light.mapLand, CENTER, 40);
+});
+
+test('places no label across its edge', async ({ map, page }) => {
+  const camera = { lat: 51.2, lon: 7.2, zoom: 7 };
+  await map.start(camera, { textures });
+
+  await showSnapshot(map, { camera, width: 300, height: 300 });
+
+  const pixels = await readPixels(page, { x: 150, y: 150 }, 300);
+  const textIndexes = pixels.flatMap(([red], index) => (red < 130 ? [index] : []));
+  const isOnEdge = (index: number) =>
+    [index % 300, Math.floor(index / 300)].some((offset) => offset < 2 || offset >= 298);
+  expect(textIndexes.length).toBeGreaterThan(100);
+  expect(textIndexes.filter(isOnEdge)).toEqual([]);
 });
 
 test('centres its marker above the bottom inset', async ({ map, page }) => {
