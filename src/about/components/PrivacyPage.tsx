@@ -19,8 +19,7 @@ export function PrivacyPage() {
       key={name}
       icon={icon}
       color={color}
-      title={t(`about.privacy.${name}.title`)}
-      paragraphs={t(`about.privacy.${name}.paragraphs`, { returnObjects: true })}
+      {...t(`about.privacy.${name}`, { returnObjects: true })}
     />
   ));
 }

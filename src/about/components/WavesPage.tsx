@@ -17,8 +17,7 @@ export function WavesPage() {
       key={name}
       icon={icon}
       color={color}
-      title={t(`about.waves.${name}.title`)}
-      paragraphs={t(`about.waves.${name}.paragraphs`, { returnObjects: true })}
+      {...t(`about.waves.${name}`, { returnObjects: true })}
     >
       {name === 'height' && <WaveHeightDrawing />}
     </TopicCard>

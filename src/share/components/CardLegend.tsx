@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextProps } from 'react-native';
 
 import { useFormatter } from '@/format/useFormatter';
 import { HeightScaleBar } from '@/waves/components/HeightScaleBar';
+import { ScaleTicks } from '@/waves/components/ScaleTicks';
 import { getHeightColor } from '@/waves/heightScale';
 import { getAxisFraction, getLegendLabels } from '@/waves/legendAxis';
 
@@ -12,7 +13,10 @@ import { CardText } from './CardText';
 
 const BAR_HEIGHT = toPoints(18);
 const POINTER_SIZE = toPoints(40);
-const TICK_WIDTH = toPoints(100);
+
+function TickLabel(props: Pick<TextProps, 'style' | 'children'>) {
+  return <CardText variant="footnote" {...props} />;
+}
 
 /** The map's colour scale. It points at the card's height, or has a heading when there are no values. */
 export function CardLegend({ values }: { values: CardValues | null }) {
@@ -39,19 +43,11 @@ export function CardLegend({ values }: { values: CardValues | null }) {
           />
         )}
       </View>
-      <View style={styles.ticks}>
-        <CardText variant="footnote">0</CardText>
-        {innerTicks.map(({ value, fraction }) => (
-          <CardText
-            key={value}
-            variant="footnote"
-            style={[styles.innerTick, { left: `${100 * fraction}%` }]}
-          >
-            {value}
-          </CardText>
-        ))}
-        <CardText variant="footnote">{`${maximumLabel} ${unitSymbol}`}</CardText>
-      </View>
+      <ScaleTicks
+        innerTicks={innerTicks}
+        maximumLabel={`${maximumLabel} ${unitSymbol}`}
+        Label={TickLabel}
+      />
     </View>
   );
 }
@@ -67,12 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: POINTER_SIZE / 2,
     borderWidth: toPoints(7),
     borderColor: CARD_COLORS.text,
-  },
-  ticks: { flexDirection: 'row', justifyContent: 'space-between' },
-  innerTick: {
-    position: 'absolute',
-    width: TICK_WIDTH,
-    marginLeft: -TICK_WIDTH / 2,
-    textAlign: 'center',
   },
 });

@@ -4,14 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '@/format/useFormatter';
 import { updateSettings, useSettings } from '@/settings/settingsStore';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { Text } from '@/ui/Text';
+import { Text, type TextProps } from '@/ui/Text';
 import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import { MAX_SCALE_METERS } from '../heightScale';
 import { getLegendLabels } from '../legendAxis';
 import { HeightScaleBar } from './HeightScaleBar';
+import { ScaleTicks } from './ScaleTicks';
 
-const TICK_WIDTH = 40;
+function TickLabel(props: TextProps) {
+  return <Text variant="caption" maxScale={1} {...props} />;
+}
 
 export function HeightLegend() {
   const { t } = useTranslation();
@@ -29,24 +32,7 @@ export function HeightLegend() {
         style={styles.scale}
       >
         <HeightScaleBar height={8} />
-        <View style={styles.ticks}>
-          <Text variant="caption" maxScale={1}>
-            0
-          </Text>
-          {ticks.map(({ value, fraction }) => (
-            <Text
-              key={value}
-              variant="caption"
-              maxScale={1}
-              style={[styles.innerTick, { left: `${100 * fraction}%` }]}
-            >
-              {value}
-            </Text>
-          ))}
-          <Text variant="caption" maxScale={1}>
-            {maximumLabel}
-          </Text>
-        </View>
+        <ScaleTicks innerTicks={ticks} maximumLabel={maximumLabel} Label={TickLabel} />
       </View>
       <SegmentedControl
         label={t('map.legend.units')}
@@ -64,11 +50,4 @@ export function HeightLegend() {
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   scale: { flex: 1, gap: 2, paddingTop: 4 },
-  ticks: { flexDirection: 'row', justifyContent: 'space-between' },
-  innerTick: {
-    position: 'absolute',
-    width: TICK_WIDTH,
-    marginLeft: -TICK_WIDTH / 2,
-    textAlign: 'center',
-  },
 });
