@@ -7,15 +7,28 @@ interface SectionHeadingProps {
   title: string;
   /** A short note at the end of the heading's line. */
   detail?: string;
+  /** Takes the place of `detail`, so that it moves nothing below. */
+  error?: string;
 }
 
-export function SectionHeading({ title, detail }: SectionHeadingProps) {
+export function SectionHeading({ title, detail, error }: SectionHeadingProps) {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="label" color="secondaryText" maxScale={1.6}>
+      <Text
+        role="heading"
+        variant="label"
+        color="secondaryText"
+        maxScale={1.6}
+        style={styles.title}
+      >
         {title}
       </Text>
-      {detail !== undefined && (
+      {error !== undefined && (
+        <Text role="alert" aria-live="polite" variant="label" color="error" maxScale={1.6}>
+          {error}
+        </Text>
+      )}
+      {error === undefined && detail !== undefined && (
         <Text variant="caption" color="secondaryText" maxScale={1.6}>
           {detail}
         </Text>
@@ -43,4 +56,5 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: 6,
   },
+  title: { flexShrink: 1 },
 });

@@ -9,8 +9,6 @@ import { CHIP_RADIUS, createThemedStyles, TOUCH_TARGET_SIZE, useIsLargeText } fr
 import { Touchable } from '@/ui/Touchable';
 import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
-import { FieldMessage } from './FieldMessage';
-
 interface ChoiceFieldProps<Choice> {
   title: string;
   choices: readonly Choice[];
@@ -40,7 +38,11 @@ export function ChoiceField<Choice extends string>({
   const isSmallLabel = useIsCompactWidth() || Illustration !== undefined;
 
   return (
-    <Section title={title} detail={isOptional ? t('reports.form.optional') : undefined}>
+    <Section
+      title={title}
+      detail={isOptional ? t('reports.form.optional') : undefined}
+      error={error}
+    >
       <View role="radiogroup" aria-label={title} style={styles.grid}>
         {choices.map((choice) => {
           const isSelected = choice === value;
@@ -73,7 +75,6 @@ export function ChoiceField<Choice extends string>({
           );
         })}
       </View>
-      {error && <FieldMessage text={error} color="error" />}
     </Section>
   );
 }

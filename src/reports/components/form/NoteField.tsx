@@ -3,13 +3,14 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { Card } from '@/ui/Card';
 import { Text, useTextStyle } from '@/ui/Text';
-import { usePalette } from '@/ui/theme';
+import { useIsLargeText, usePalette } from '@/ui/theme';
 
 import { containsAddress, countGraphemes, MAX_NOTE_LENGTH, sanitizeNote } from '../../note';
 import { FieldMessage } from './FieldMessage';
 
 /** Holds 140 of the longest emoji, and bounds the time that sanitizing a long paste takes. */
 const MAX_INPUT_CODE_UNITS = 2100;
+const VERTICAL_PADDING = 12;
 
 interface NoteFieldProps {
   value: string;
@@ -22,11 +23,13 @@ export function NoteField({ value, error, onChange, onFocusChange }: NoteFieldPr
   const { t } = useTranslation();
   const palette = usePalette();
   const textStyle = useTextStyle('body');
+  const isLargeText = useIsLargeText();
+  const minHeight = 2 * VERTICAL_PADDING + textStyle.lineHeight * (isLargeText ? 3 : 2);
   const counts = { length: countGraphemes(sanitizeNote(value)), maxLength: MAX_NOTE_LENGTH };
 
   return (
     <>
-      <Card style={styles.card}>
+      <Card style={[styles.card, !isLargeText && styles.row]}>
         <TextInput
           multiline
           aria-label={t('reports.form.note.label')}
@@ -40,7 +43,7 @@ export function NoteField({ value, error, onChange, onFocusChange }: NoteFieldPr
           onChangeText={onChange}
           onFocus={() => onFocusChange(true)}
           onBlur={() => onFocusChange(false)}
-          style={[textStyle, styles.input, { color: palette.text }]}
+          style={[textStyle, styles.input, { minHeight, color: palette.text }]}
         />
         <Text
           variant="caption"
@@ -61,14 +64,15 @@ export function NoteField({ value, error, onChange, onFocusChange }: NoteFieldPr
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, flexDirection: 'row', alignItems: 'flex-end' },
+  card: { padding: 0 },
+  row: { flexDirection: 'row' },
   input: {
-    flex: 1,
-    minHeight: 64,
+    flexGrow: 1,
+    flexShrink: 1,
     padding: 14,
-    paddingTop: 12,
-    paddingBottom: 12,
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
     textAlignVertical: 'top',
   },
-  count: { paddingRight: 14, paddingBottom: 12 },
+  count: { alignSelf: 'flex-end', paddingRight: 14, paddingBottom: VERTICAL_PADDING },
 });

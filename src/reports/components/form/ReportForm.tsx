@@ -22,20 +22,27 @@ import { PrivateSwitch } from './PrivateSwitch';
 import { SizeIllustration } from './SizeIllustration';
 import { SubmitFooter } from './SubmitFooter';
 
+const REQUIRED_FIELDS = ['size', 'surface'] as const;
+
+type FieldName = (typeof REQUIRED_FIELDS)[number] | 'note';
+
 export function ReportForm({ replacedEntry }: { replacedEntry: LogEntry | null }) {
   const { t } = useTranslation();
   const { progress, findFreshFix } = useReportFix();
   const { state, submitReport, clearError } = useSubmitReport(replacedEntry);
   const statusLine = useFixStatusLine(progress);
   const scrollView = useRef<ScrollViewInstance>(null);
-  const noteOffset = useRef(0);
+  // The size is revealed together with the location card above it.
+  const fieldOffsets = useRef({ size: 0, surface: 0, note: 0 });
   const [isNoteFocused, setIsNoteFocused] = useState(false);
 
-  const scrollToNote = () => scrollView.current?.scrollTo({ y: noteOffset.current - CARD_GAP });
-  function revealProblem(isInNote: boolean) {
+  function scrollToField(name: FieldName) {
+    scrollView.current?.scrollTo({ y: Math.max(0, fieldOffsets.current[name] - CARD_GAP) });
+  }
+
+  function revealProblem(name: FieldName) {
     playErrorHaptic();
-    if (isInNote) scrollToNote();
-    else scrollView.current?.scrollTo({ y: 0 });
+    scrollToField(name);
   }
 
   const initialNote = replacedEntry?.note ?? '';
@@ -49,12 +56,13 @@ export function ReportForm({ replacedEntry }: { replacedEntry: LogEntry | null }
       isPrivate: false,
     },
     canSubmitWhenInvalid: true,
-    onSubmitInvalid: ({ value }) => revealProblem(value.size !== null && value.surface !== null),
+    onSubmitInvalid: ({ value }) =>
+      revealProblem(REQUIRED_FIELDS.find((name) => !value[name]) ?? 'note'),
     async onSubmit({ value: { size, surface, shape, crowd, note, isPrivate } }) {
       if (!size || !surface) return;
       clearError();
       const fix = await findFreshFix();
-      if (!fix) return revealProblem(false);
+      if (!fix) return revealProblem('size');
       const content = { size, surface, shape, crowd, note: sanitizeNote(note) || null };
       await submitReport({ content, fix, isPrivate });
     },
@@ -85,7 +93,7 @@ export function ReportForm({ replacedEntry }: { replacedEntry: LogEntry | null }
       <ScrollView
         ref={scrollView}
         keyboardShouldPersistTaps="handled"
-        onLayout={() => isNoteFocused && scrollToNote()}
+        onLayout={() => isNoteFocused && scrollToField('note')}
       >
         <View style={[styles.fields, isBusy && styles.lockedFields]}>
           {progress.status !== 'searching' && progress.status !== 'found' && (
@@ -104,18 +112,22 @@ export function ReportForm({ replacedEntry }: { replacedEntry: LogEntry | null }
               />
             )}
           </form.Field>
-          <form.Field name="surface" validators={requireChoice('surface')}>
-            {(field) => (
-              <ChoiceField
-                title={t('reports.form.surface')}
-                choices={SURFACES}
-                getLabel={(surface) => t(`reports.surface.${surface}`)}
-                value={field.state.value}
-                error={field.state.meta.errors[0]}
-                onChange={field.handleChange}
-              />
-            )}
-          </form.Field>
+          <View
+            onLayout={({ nativeEvent }) => (fieldOffsets.current.surface = nativeEvent.layout.y)}
+          >
+            <form.Field name="surface" validators={requireChoice('surface')}>
+              {(field) => (
+                <ChoiceField
+                  title={t('reports.form.surface')}
+                  choices={SURFACES}
+                  getLabel={(surface) => t(`reports.surface.${surface}`)}
+                  value={field.state.value}
+                  error={field.state.meta.errors[0]}
+                  onChange={field.handleChange}
+                />
+              )}
+            </form.Field>
+          </View>
           <form.Field name="shape">
             {(field) => (
               <ChoiceField
@@ -140,7 +152,7 @@ export function ReportForm({ replacedEntry }: { replacedEntry: LogEntry | null }
               />
             )}
           </form.Field>
-          <View onLayout={({ nativeEvent }) => (noteOffset.current = nativeEvent.layout.y)}>
+          <View onLayout={({ nativeEvent }) => (fieldOffsets.current.note = nativeEvent.layout.y)}>
             <form.Field
               name="note"
               validators={{
