@@ -1,4 +1,5 @@
 import { expect, test, type App } from '../e2e/support/app';
+import { findClippedText } from './findClippedText';
 
 const REGULAR = { width: 390, height: 844 };
 const SMALL = { width: 320, height: 568 };
@@ -28,6 +29,7 @@ type AppAction = (app: App) => Promise<void>;
 /**
  * Declares one screen state. After `arrange` reaches it, it is saved in every size, colour scheme
  * and text size as screenshots/<name>/<variant>-<units>.png. SCREENSHOT_VARIANTS filters variants.
+ * Text that runs off the side of the screen fails the test.
  * `beforeCapture` runs for each variant, to show something that expires, such as a toast.
  */
 export function defineScreenshot(name: string, arrange: AppAction, beforeCapture?: AppAction) {
@@ -45,6 +47,7 @@ export function defineScreenshot(name: string, arrange: AppAction, beforeCapture
       await page.waitForTimeout(SETTLE_MS);
       await expect(loadingMap).toHaveCount(0);
       await page.screenshot({ path: `screenshots/${name}/${variant.name}-${units}.png` });
+      expect.soft(await page.evaluate(findClippedText), variant.name).toEqual([]);
     }
   });
 }

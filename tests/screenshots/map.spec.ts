@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { LOCATION_PRESETS } from '../../dev/preview/controls';
 import { expect } from '../e2e/support/app';
 import { defineScreenshot, disableWebGl } from './capture';
@@ -23,6 +25,23 @@ defineScreenshot('map-timeline', async (app) => {
   await app.page.getByRole('switch', { name: 'Forecast timeline' }).click();
   await app.page.getByRole('slider', { name: 'Forecast time' }).click();
   await expect(app.page.getByText(/^Forecast ·/)).toBeVisible();
+});
+
+defineScreenshot('map-hour-unavailable', async (app) => {
+  await app.page.route('**/api/grid?time=*', (route) => route.abort());
+  await app.launch('/', { camera: ATLANTIC });
+  await app.waitForWaves();
+  await app.page.getByRole('switch', { name: 'Forecast timeline' }).click();
+  await app.page.getByRole('slider', { name: 'Forecast time' }).click();
+  await expect(app.page.getByText(/^This hour isn’t available/)).toBeVisible();
+});
+
+defineScreenshot('map-stale-reduced-motion', async (app) => {
+  await app.page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.page.clock.setSystemTime(Date.now() + 30 * millisecondsInHour);
+  await app.launch('/', { camera: BAY_AREA, settings: { windLayer: true } });
+  await app.waitForWaves();
+  await expect(app.page.getByText(/^No newer forecast yet/)).toBeVisible();
 });
 
 defineScreenshot('map-loading', async (app) => {
@@ -58,6 +77,12 @@ defineScreenshot('map-without-webgl', async (app) => {
   await disableWebGl(app);
   await app.launch();
   await expect(app.page.getByText('This phone can’t draw the map')).toBeVisible();
+});
+
+defineScreenshot('crash', async (app) => {
+  await app.page.route(/map-page.*\.html/, (route) => route.abort());
+  await app.launch();
+  await expect(app.getButton('Try again')).toBeVisible();
 });
 
 defineScreenshot('link-not-found', async (app) => {

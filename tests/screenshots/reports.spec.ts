@@ -3,7 +3,7 @@ import type { Report } from '@/api/types';
 import { LOCATION_PRESETS, type SimulatedLocation } from '../../dev/preview/controls';
 import { expect, type App } from '../e2e/support/app';
 import { fillReport, getLogbookRows, postReport } from '../e2e/support/reports';
-import { defineScreenshot } from './capture';
+import { defineModalScreenshot, defineScreenshot } from './capture';
 
 const SANTA_CRUZ = { lat: 36.93, lon: -121.97, zoom: 10 };
 const DAY_MS = 86_400_000;
@@ -44,14 +44,14 @@ async function openFullLogbook(app: App) {
   await expect(getLogbookRows(app)).toHaveCount(5);
 }
 
-defineScreenshot('new-report', async (app) => {
+defineModalScreenshot('new-report', async (app) => {
   await app.launch();
   await fillReport(app);
   await app.page.getByRole('radio', { name: 'Walled' }).click();
   await expect(app.page.getByText(/^Location found/)).toBeVisible();
 });
 
-defineScreenshot('new-report-refused', async (app) => {
+defineModalScreenshot('new-report-refused', async (app) => {
   await app.launch('/', { controls: { location: LOCATION_PRESETS.inland } });
   await fillReport(app, 'Double overhead');
   await app.page.getByLabel('Note').fill('Long lulls, but the sets are clean. Cam at example.com');
@@ -59,14 +59,14 @@ defineScreenshot('new-report-refused', async (app) => {
   await expect(app.page.getByText(/^You need to be within/)).toBeVisible();
 });
 
-defineScreenshot('new-report-incomplete', async (app) => {
+defineModalScreenshot('new-report-incomplete', async (app) => {
   await app.launch('/report/new');
   await app.getButton('Submit').click();
   await expect(app.page.getByText('Choose a size.')).toBeVisible();
 });
 
 for (const preset of ['denied', 'approximate', 'inaccurate', 'mocked'] as const) {
-  defineScreenshot(`new-report-${preset}`, async (app) => {
+  defineModalScreenshot(`new-report-${preset}`, async (app) => {
     const location: SimulatedLocation = LOCATION_PRESETS[preset];
     await app.launch('/report/new', { controls: { location } });
     await expect(app.page.getByText('Location needed')).toBeVisible();
@@ -78,6 +78,25 @@ defineScreenshot('report-group', openSampleGroup);
 defineScreenshot('report-hidden', async (app) => {
   await openSampleGroup(app);
   await app.getButton('Hide this report').click();
+});
+
+defineScreenshot('report-loading', async (app) => {
+  await app.page.route('**/api/reports/*', () => {});
+  await app.launch('/report/00000000-0000-4000-8000-000000000000');
+  await expect(app.sheet.getByLabel('Loading')).toBeVisible();
+});
+
+defineScreenshot('report-error', async (app) => {
+  await app.page.route('**/api/reports/*', (route) => route.abort());
+  await app.launch('/report/00000000-0000-4000-8000-000000000000');
+  await expect(app.getButton('Try again')).toBeVisible();
+});
+
+defineScreenshot('settings-hidden-reports', async (app) => {
+  await openSampleGroup(app);
+  await app.getButton('Hide this report').click();
+  await app.getButton('Settings and about').click();
+  await expect(app.getButton('Show 1 hidden report')).toBeAttached();
 });
 
 defineScreenshot('report-gone', async (app) => {
@@ -114,7 +133,13 @@ defineScreenshot('logbook-swipe', async (app) => {
   await app.getButton('Logbook').click();
   await getLogbookRows(app).hover();
   const { y, height } = (await getLogbookRows(app).boundingBox())!;
-  await app.page.mouse.down();
-  await app.page.mouse.move(60, y + height / 2, { steps: 8 });
-  await app.page.mouse.up();
+  // A mouse drag would end in a click on the row.
+  const session = await app.page.context().newCDPSession(app.page);
+  for (const [index, x] of [300, 260, 200, 140].entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x, y: y + height / 2 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 });
