@@ -14,12 +14,10 @@ interface NoticeProps {
 
 /** A tinted line inside a sheet, such as a warning about the data below it. */
 export function Notice({ icon, text, color = 'warning' }: NoticeProps) {
+  const palette = usePalette();
   return (
-    <View
-      accessible
-      role="alert"
-      style={[styles.notice, { backgroundColor: getTintColor(usePalette()[color]) }]}
-    >
+    <View accessible role="alert" style={[styles.notice, { backgroundColor: palette.card }]}>
+      <View style={[styles.tint, { backgroundColor: getTintColor(palette[color]) }]} />
       <Icon name={icon} size={18} color={color} />
       <Text variant="label" color={color} maxScale={1.6} style={styles.text}>
         {text}
@@ -37,5 +35,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 9,
   },
+  tint: { ...StyleSheet.absoluteFill, borderRadius: CHIP_RADIUS },
   text: { flex: 1 },
 });

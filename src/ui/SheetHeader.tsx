@@ -35,10 +35,11 @@ export function SheetHeader({
   // iOS draws the grabber and keeps a modal below the status bar; Android does neither.
   const isIos = Platform.OS === 'ios';
   const marginTop = isFormSheet || isIos ? 0 : insets.top;
-  const maxTitleScale = isCompact ? 1.2 : undefined;
+  const isLargeText = useIsLargeText();
+  const maxTitleScale = actions && isCompact ? 1.2 : undefined;
   const titleHeight = useTextStyle('title', maxTitleScale).lineHeight;
   // Beside the buttons, a subtitle would wrap.
-  const isSubtitleBelow = useIsLargeText() || isCompact;
+  const isSubtitleBelow = actions ? isLargeText || isCompact : isLargeText && isCompact;
   const subtitleText = subtitle !== undefined && (
     <Text variant="caption" color={subtitleColor} maxScale={1.5}>
       {subtitle}
@@ -77,7 +78,7 @@ const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
     header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 18, paddingBottom: 12 },
     row: { flexDirection: 'row', alignItems: 'center', columnGap: 10 },
-    subtitleRow: { paddingHorizontal: 4 },
+    subtitleRow: { paddingHorizontal: 4, marginTop: -3 },
     grabberRow: { position: 'absolute', top: 6, left: 0, right: 0, alignItems: 'center' },
     grabber: {
       width: 36,

@@ -14,12 +14,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-lab
 
 /** The base of everything tappable: a required label, a role, and pressed and disabled states. */
 export function Touchable({ label, style, role = 'button', disabled, ...props }: TouchableProps) {
+  // A busy control says what it is doing, which must stay readable.
+  const isDimmed = disabled && !props['aria-busy'];
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...props}
     />
   );

@@ -101,7 +101,7 @@ describe('spot card', () => {
 
     await openCard(`${SPOT_URL}&time=${getValidTime(12)}`);
 
-    expect(screen.getByText(/the card goes without it/)).toBeOnTheScreen();
+    expect(screen.getByText('The card’s map couldn’t be drawn.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
   });
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '@/api/connectivity';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -14,6 +15,7 @@ export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
   const status = useLayerStatus(waveLayer);
   const grid = waveLayer.layer?.grid;
   const isCompact = useIsCompactWidth();
+  const isRetrying = useIsOnline() && waveLayer.currentGridQuery.isFetching;
   const { warning } = usePalette();
 
   return (
@@ -21,7 +23,7 @@ export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
       {status && (
         <Touchable label={status.text} hitSlop={6} onPress={waveLayer.retry}>
           <FloatingSurface style={styles.banner}>
-            {waveLayer.currentGridQuery.isFetching ? (
+            {isRetrying ? (
               <ActivityIndicator color={warning} style={styles.spinner} />
             ) : (
               <Icon name={status.icon} size={18} color="warning" />

@@ -64,7 +64,7 @@ export const reports = {
     },
     private: 'Only in my logbook',
     caption: {
-      public: 'Anonymous. Shown as a blurred area for 24 hours.',
+      public: 'Anonymous. Shown as a blurred area for\u00A024\u00A0hours.',
       offline: 'You’re offline. Posts if you reconnect within 15 minutes.',
       private: 'Saved on this phone. Nobody else sees it.',
     },

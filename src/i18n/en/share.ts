@@ -1,7 +1,7 @@
 export const share = {
   privacyNote: 'Your location is never on the card.',
   preparing: 'Preparing the card…',
-  mapMissing: 'The map couldn’t be drawn, so the card goes without it.',
+  mapMissing: 'The card’s map couldn’t be drawn.',
   failed: 'Sharing didn’t work. Try again.',
   nothing: {
     title: 'Nothing to share here',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { playSelectionHaptic } from '@/ui/haptics';
 import { Icon } from '@/ui/Icon';
@@ -15,29 +16,49 @@ interface SwipeToDeleteProps {
   onDelete: () => void;
 }
 
-export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps) {
+function DeleteAction({
+  progress,
+  onPress,
+}: {
+  progress: SharedValue<number>;
+  onPress: () => void;
+}) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  // Behind a closed row, its colour would show at the card's rounded corners.
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
+  return (
+    <Animated.View style={visibilityStyle}>
+      <Touchable
+        aria-hidden
+        label={t('logbook.delete.action')}
+        style={styles.action}
+        onPress={onPress}
+      >
+        <Icon name="delete" size={20} color="textOnAccent" />
+        <Text variant="label" color="textOnAccent" maxScale={1.3}>
+          {t('logbook.delete.action')}
+        </Text>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps) {
   const styles = useStyles();
   return (
     <Swipeable
       overshootRight={false}
       onSwipeableWillOpen={playSelectionHaptic}
       childrenContainerStyle={styles.row}
-      renderRightActions={(_progress, _translation, swipeable) => (
-        <Touchable
-          aria-hidden
-          label={t('logbook.delete.action')}
-          style={styles.action}
+      renderRightActions={(progress, _translation, swipeable) => (
+        <DeleteAction
+          progress={progress}
           onPress={() => {
             swipeable.close();
             onDelete();
           }}
-        >
-          <Icon name="delete" size={20} color="textOnAccent" />
-          <Text variant="label" color="textOnAccent" maxScale={1.3}>
-            {t('logbook.delete.action')}
-          </Text>
-        </Touchable>
+        />
       )}
     >
       {children}
@@ -49,6 +70,7 @@ const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
     row: { backgroundColor: palette.card },
     action: {
+      flex: 1,
       width: 88,
       alignItems: 'center',
       justifyContent: 'center',
