@@ -36,27 +36,33 @@ type Atmosphere struct {
 
 var partitionHeightFields = [...]Field{Swell1Height, Swell2Height, Swell3Height, WindSeaHeight}
 
-func (s openStep) readCell(latitude, longitude float64, buffer *blockBuffer) (Cell, error) {
-	values, cellIndex, err := s.waves.readNearestRecord(latitude, longitude, buffer)
+// cellStorage holds what a Cell points to, so that a series takes one allocation instead of four per step.
+type cellStorage struct {
+	peakPeriod, peakDirection, windGust float64
+	partitions                          [len(partitionHeightFields)]Partition
+}
+
+func (s openStep) readCell(search *cellSearch, buffer *blockBuffer, storage *cellStorage) (Cell, error) {
+	values, cellIndex, err := s.waves.readNearestRecord(search, buffer)
 	if err != nil {
 		return Cell{}, err
 	}
 	cell := Cell{
 		ValidTime:     s.id.ValidTime,
 		Height:        values.get(CombinedHeight),
-		PeakPeriod:    values.getOptional(PeakPeriod),
-		PeakDirection: values.getOptional(PeakDirection),
+		PeakPeriod:    values.getOptional(PeakPeriod, &storage.peakPeriod),
+		PeakDirection: values.getOptional(PeakDirection, &storage.peakDirection),
 		WindSpeed:     values.get(WindSpeed),
 		WindDirection: values.get(WindDirection),
-		WindGust:      values.getOptional(WindGust),
-		Partitions:    listPartitions(values),
+		WindGust:      values.getOptional(WindGust, &storage.windGust),
+		Partitions:    listPartitions(values, storage),
 	}
 	cell.Latitude, cell.Longitude = s.waves.geometry.GetPosition(cellIndex)
 	return cell, nil
 }
 
-func listPartitions(values record) []Partition {
-	partitions := make([]Partition, 0, len(partitionHeightFields))
+func listPartitions(values record, storage *cellStorage) []Partition {
+	partitions := storage.partitions[:0]
 	for _, height := range partitionHeightFields {
 		if period, direction := height+1, height+2; values.has(height) && values.has(period) && values.has(direction) {
 			partitions = append(partitions, Partition{
@@ -70,7 +76,7 @@ func listPartitions(values record) []Partition {
 }
 
 func (s openStep) readAtmosphere(latitude, longitude float64) (Atmosphere, error) {
-	values, _, err := s.weather.readNearestRecord(latitude, longitude, new(blockBuffer))
+	values, _, err := s.weather.readNearestRecord(newCellSearch(latitude, longitude), new(blockBuffer))
 	if err != nil {
 		return Atmosphere{}, err
 	}

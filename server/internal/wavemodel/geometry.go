@@ -6,9 +6,8 @@ import (
 )
 
 const (
-	searchRadiusKilometers = 35.0
-	earthRadiusKilometers  = 6371.0088
-	radiansPerDegree       = math.Pi / 180
+	earthRadiusKilometers = 6371.0088
+	radiansPerDegree      = math.Pi / 180
 	// maxColumnCount admits grids as fine as 1/6 degree and bounds the memory that a header can claim.
 	maxColumnCount = 2160
 )
@@ -51,40 +50,6 @@ func (g Geometry) getCellIndex(row, column int) int {
 func (g Geometry) locate(latitude, longitude float64) (row, column int) {
 	spacing := g.SpacingDegrees()
 	return int(math.Round((90 - latitude) / spacing)), int(math.Floor((longitude-g.West)/spacing + 0.5))
-}
-
-// findNearestCell returns the cell that contains the position if it has data, and otherwise the nearest
-// cell with data within the search radius.
-func (g Geometry) findNearestCell(mask cellMask, latitude, longitude float64) (cellIndex int, isFound bool) {
-	if !(math.Abs(latitude) <= 90 && math.Abs(longitude) <= 360) { // Also false for NaN.
-		return 0, false
-	}
-	spacing := g.SpacingDegrees()
-	centerRow, centerColumn := g.locate(latitude, longitude)
-	if center := g.getCellIndex(centerRow, centerColumn); mask.has(center) {
-		return center, true
-	}
-
-	const radiusDegrees = searchRadiusKilometers / earthRadiusKilometers / radiansPerDegree
-	rowRadius := int(math.Ceil(radiusDegrees / spacing))
-	// Meridians converge, so the radius spans more columns toward the poles.
-	narrowestScale := math.Cos(min(90, math.Abs(latitude)+radiusDegrees) * radiansPerDegree)
-	columnRadius := int(math.Ceil(min(180, radiusDegrees/narrowestScale) / spacing))
-
-	nearestDistance := searchRadiusKilometers
-	for row := max(0, centerRow-rowRadius); row <= min(g.RowCount-1, centerRow+rowRadius); row++ {
-		for column := centerColumn - columnRadius; column <= centerColumn+columnRadius; column++ {
-			candidate := g.getCellIndex(row, column)
-			if !mask.has(candidate) {
-				continue
-			}
-			cellLatitude, cellLongitude := g.GetPosition(candidate)
-			if distance := measureKilometers(latitude, longitude, cellLatitude, cellLongitude); distance <= nearestDistance {
-				cellIndex, nearestDistance, isFound = candidate, distance, true
-			}
-		}
-	}
-	return cellIndex, isFound
 }
 
 // measureKilometers is the haversine distance.

@@ -104,8 +104,8 @@ func (f *layerFile) locateBlock(blockIndex int) (offset, size int) {
 }
 
 // readNearestRecord reads the nearest cell with data. The record is valid until buffer is used again.
-func (f *layerFile) readNearestRecord(latitude, longitude float64, buffer *blockBuffer) (record, int, error) {
-	cellIndex, isFound := f.geometry.findNearestCell(f.mask, latitude, longitude)
+func (f *layerFile) readNearestRecord(search *cellSearch, buffer *blockBuffer) (record, int, error) {
+	cellIndex, isFound := search.findNearestCell(f.geometry, f.mask)
 	if !isFound {
 		return record{}, 0, ErrNoCoverage
 	}

@@ -111,9 +111,11 @@ func (r record) has(field Field) bool {
 
 func (r record) get(field Field) float64 { return field.decode(r.getCode(field)) }
 
-func (r record) getOptional(field Field) *float64 {
+// getOptional stores the field's value in destination and returns destination, or nil if the field has no value.
+func (r record) getOptional(field Field, destination *float64) *float64 {
 	if !r.has(field) {
 		return nil
 	}
-	return new(r.get(field))
+	*destination = r.get(field)
+	return destination
 }

@@ -51,7 +51,8 @@ func (s *Store) ReadCell(latitude, longitude float64, at time.Time) (Cell, error
 	if len(s.steps) == 0 {
 		return Cell{}, ErrNoGrid
 	}
-	return s.steps[findClosestIndex(s.validTimes, at)].readCell(latitude, longitude, new(blockBuffer))
+	step := s.steps[findClosestIndex(s.validTimes, at)]
+	return step.readCell(newCellSearch(latitude, longitude), new(blockBuffer), new(cellStorage))
 }
 
 // ReadSeries returns the nearest cell with data at each step, oldest first, starting with the step closest
@@ -63,11 +64,11 @@ func (s *Store) ReadSeries(latitude, longitude float64, from time.Time) ([]Cell,
 		return nil, ErrNoGrid
 	}
 	steps := s.steps[findClosestIndex(s.validTimes, from):]
-	cells := make([]Cell, 0, len(steps))
-	buffer := new(blockBuffer)
+	cells, storage := make([]Cell, 0, len(steps)), make([]cellStorage, len(steps))
+	search, buffer := newCellSearch(latitude, longitude), new(blockBuffer)
 	var lastErr error
-	for _, step := range steps {
-		if cell, err := step.readCell(latitude, longitude, buffer); err != nil {
+	for index, step := range steps {
+		if cell, err := step.readCell(search, buffer, &storage[index]); err != nil {
 			lastErr = err
 		} else {
 			cells = append(cells, cell)

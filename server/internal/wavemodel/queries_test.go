@@ -97,6 +97,25 @@ func TestNewerCycleSupersedesInAnyPublishOrder(t *testing.T) {
 	assert.InDelta(t, 2, actual[0].Height, 0)
 }
 
+func TestCellsOfASeriesKeepTheirOwnValues(t *testing.T) {
+	store := wavemodeltest.NewStore(t)
+	var expected []wavemodel.Cell
+	for offset, period := range []float64{8, 14} {
+		sea := wavemodeltest.NewSea(2)
+		sea[wavemodel.PeakPeriod] = period
+		sea[wavemodel.Swell1Height], sea[wavemodel.Swell1Period], sea[wavemodel.Swell1Direction] = 2, period, 290
+		store.Publish(wavemodeltest.NewStepID(addHours(offset)), wavemodel.WaveLayer, wavemodeltest.Everywhere(sea))
+		cell, err := store.ReadCell(0, 0, addHours(offset))
+		require.NoError(t, err)
+		expected = append(expected, cell)
+	}
+
+	actual, err := store.ReadSeries(0, 0, noon)
+
+	require.NoError(t, err)
+	assert.Equal(t, expected, actual)
+}
+
 func TestReadSeriesLeavesOutEarlierSteps(t *testing.T) {
 	actual, err := newHourlyStore(t, -1, 0, 3).ReadSeries(0, 0, noon)
 
