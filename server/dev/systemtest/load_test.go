@@ -5,6 +5,8 @@ import (
 	"cmp"
 	"encoding/json"
 	"fmt"
+	"io"
+	"io/fs"
 	"os"
 	"os/exec"
 	"path/filepath"
@@ -48,6 +50,10 @@ type loadResult struct {
 
 func (r loadResult) getRate() float64 { return r.RequestCount / r.Seconds }
 
+func (r loadResult) getCPUMicroseconds() float64 { return r.cpuSeconds * 1e6 / r.RequestCount }
+
+func (r loadResult) getResponseBytes() float64 { return r.ByteCount / r.RequestCount }
+
 // runLoad saturates the API with a workload, from one wrk thread.
 func runLoad(api apiProcess, load workload, seconds int) loadResult {
 	cpuSecondsBefore := api.readMetric("process_cpu_seconds_total")
@@ -64,10 +70,11 @@ func runLoad(api apiProcess, load workload, seconds int) loadResult {
 
 // runInterleaved runs the workloads in turn several times, so that a disturbance of the machine
 // affects them alike, and returns each one's run with the median rate.
-func runInterleaved(api apiProcess, loads []workload) []loadResult {
+func runInterleaved(api apiProcess, gridDirectory string, loads []workload) []loadResult {
 	const roundCount = 3
 	runs := make([][]loadResult, len(loads))
 	for range roundCount {
+		warmPageCache(api.tb, gridDirectory)
 		for index, load := range loads {
 			runs[index] = append(runs[index], runLoad(api, load, 1))
 		}
@@ -78,4 +85,23 @@ func runInterleaved(api apiProcess, loads []workload) []loadResult {
 		medians[index] = results[roundCount/2]
 	}
 	return medians
+}
+
+// warmPageCache reads every file in directory, as the worker's checksum pass does. Some virtual machines evict
+// idle pages within a minute, and /forecast would then measure the disk.
+func warmPageCache(tb testing.TB, directory string) {
+	tb.Helper()
+	files := os.DirFS(directory)
+	require.NoError(tb, fs.WalkDir(files, ".", func(path string, entry fs.DirEntry, err error) error {
+		if err != nil || entry.IsDir() {
+			return err
+		}
+		file, err := files.Open(path)
+		if err != nil {
+			return err
+		}
+		defer file.Close()
+		_, err = io.Copy(io.Discard, file)
+		return err
+	}))
 }
