@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Palette } from './palette';
@@ -13,6 +14,7 @@ interface DirectionArrowProps {
   color?: keyof Palette;
 }
 
+/** Turns by a view transform, so that a new direction does not draw the SVG again. */
 export function DirectionArrow({
   fromDegrees,
   size = 15,
@@ -20,15 +22,13 @@ export function DirectionArrow({
 }: DirectionArrowProps) {
   const fill = usePalette()[color];
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="-12 -12 24 24">
-      <Path
-        d={ARROW_PATH}
-        fill={fill}
-        stroke={fill}
-        strokeWidth={1.5}
-        strokeLinejoin="round"
-        transform={`rotate(${fromDegrees + 180})`}
-      />
-    </Svg>
+    <View
+      aria-hidden
+      style={{ width: size, height: size, transform: [{ rotate: `${fromDegrees + 180}deg` }] }}
+    >
+      <Svg width={size} height={size} viewBox="-12 -12 24 24">
+        <Path d={ARROW_PATH} fill={fill} stroke={fill} strokeWidth={1.5} strokeLinejoin="round" />
+      </Svg>
+    </View>
   );
 }
