@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useScrubGesture } from './useScrubGesture';
@@ -30,21 +30,32 @@ export function Scrubber({
   children,
 }: ScrubberProps) {
   return (
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuetext={spokenValue}
+      accessibilityActions={STEP_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width)}
+      style={style}
+    >
+      <ScrubSurface onScrub={onScrub}>{children}</ScrubSurface>
+    </View>
+  );
+}
+
+/** A component of its own, so that a new `spokenValue` does not render the detector again. */
+function ScrubSurface({ onScrub, children }: Pick<ScrubberProps, 'onScrub' | 'children'>) {
+  return (
     <GestureDetector gesture={useScrubGesture(onScrub)} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={spokenValue}
-        accessibilityActions={STEP_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width)}
-        style={style}
-      >
+      <View collapsable={false} style={styles.surface}>
         {children}
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ surface: { flexGrow: 1 } });
