@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { use, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,18 +15,14 @@ import { useIsCompactWidth } from './useIsCompactWidth';
 export interface SheetHeaderProps {
   /** Null while the title is loading. */
   title: string | null;
-  subtitle?: string;
+  /** A string, or an element that renders a SheetSubtitle. */
+  subtitle?: string | ReactElement;
   subtitleColor?: keyof Palette;
   /** IconButtons before the close button. */
   actions?: ReactNode;
 }
 
-export function SheetHeader({
-  title,
-  subtitle,
-  subtitleColor = 'secondaryText',
-  actions,
-}: SheetHeaderProps) {
+export function SheetHeader({ title, subtitle, subtitleColor, actions }: SheetHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isFormSheet = use(IsFormSheetContext);
@@ -40,11 +36,12 @@ export function SheetHeader({
   const titleHeight = useTextStyle('title', maxTitleScale).lineHeight;
   // Beside the buttons, a subtitle would wrap.
   const isSubtitleBelow = actions ? isLargeText || isCompact : isLargeText && isCompact;
-  const subtitleText = subtitle !== undefined && (
-    <Text variant="caption" color={subtitleColor} maxScale={1.5}>
-      {subtitle}
-    </Text>
-  );
+  const subtitleText =
+    typeof subtitle === 'string' ? (
+      <SheetSubtitle text={subtitle} color={subtitleColor} />
+    ) : (
+      subtitle
+    );
 
   return (
     <View collapsable={false} style={[styles.header, { marginTop }]}>
@@ -71,6 +68,19 @@ export function SheetHeader({
       </View>
       {isSubtitleBelow && <View style={styles.subtitleRow}>{subtitleText}</View>}
     </View>
+  );
+}
+
+interface SheetSubtitleProps {
+  text: string;
+  color?: keyof Palette;
+}
+
+export function SheetSubtitle({ text, color = 'secondaryText' }: SheetSubtitleProps) {
+  return (
+    <Text variant="caption" color={color} maxScale={1.5}>
+      {text}
+    </Text>
   );
 }
 
