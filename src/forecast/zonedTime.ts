@@ -1,18 +1,28 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { format, getTimezoneOffset } from 'date-fns-tz';
 
-/** Every zone changes its clocks on a quarter hour of UTC. */
-const OFFSET_INTERVAL_MS = 15 * millisecondsInMinute;
+/** The offset of each zone at each UTC midnight. Intl is too slow to ask on every scrub step. */
+const midnightOffsets = new Map<string, number>();
 
-/** A scrub step asks for the same few offsets many times, and Intl is slow to answer. */
-const utcOffsets = new Map<string, number>();
-
-function getUtcOffsetMs(time: Date | number, timeZone: string): number {
-  const key = `${timeZone} ${Math.floor(Number(time) / OFFSET_INTERVAL_MS)}`;
+function readUtcOffsetMs(time: Date | number, timeZone: string): number {
   // `getTimezoneOffset(timeZone, date)` reads `date` as a clock time; `xxx` reads it as an instant.
-  const offsetMs = utcOffsets.get(key) ?? getTimezoneOffset(format(time, 'xxx', { timeZone }));
-  utcOffsets.set(key, offsetMs);
+  return getTimezoneOffset(format(time, 'xxx', { timeZone }));
+}
+
+function getMidnightOffsetMs(utcDayIndex: number, timeZone: string): number {
+  const key = `${timeZone} ${utcDayIndex}`;
+  const offsetMs =
+    midnightOffsets.get(key) ?? readUtcOffsetMs(utcDayIndex * millisecondsInDay, timeZone);
+  midnightOffsets.set(key, offsetMs);
   return offsetMs;
+}
+
+/** No zone changes its clocks twice in a day, so equal offsets at both ends hold in between. */
+function getUtcOffsetMs(time: Date | number, timeZone: string): number {
+  const utcDayIndex = Math.floor(Number(time) / millisecondsInDay);
+  const offsetMs = getMidnightOffsetMs(utcDayIndex, timeZone);
+  const isConstant = offsetMs === getMidnightOffsetMs(utcDayIndex + 1, timeZone);
+  return isConstant ? offsetMs : readUtcOffsetMs(time, timeZone);
 }
 
 /**

@@ -1,15 +1,15 @@
-import { differenceInMinutes, format, isSameDay, isSameYear } from 'date-fns';
+import { differenceInMinutes, format, isSameDay, isSameYear, lightFormat } from 'date-fns';
 import type { TFunction } from 'i18next';
 
 /** "07:12" or "7:12 AM". */
 export function formatTime(date: Date, uses24HourClock: boolean): string {
-  return format(date, uses24HourClock ? 'HH:mm' : 'h:mm a');
+  return lightFormat(date, uses24HourClock ? 'HH:mm' : 'h:mm a');
 }
 
 /** "07:00" or "7 AM"; minutes stay where a time zone is offset by a fraction of an hour. */
 export function formatHour(date: Date, uses24HourClock: boolean): string {
   const hasMinutes = uses24HourClock || date.getMinutes() !== 0;
-  return hasMinutes ? formatTime(date, uses24HourClock) : format(date, 'h a');
+  return hasMinutes ? formatTime(date, uses24HourClock) : lightFormat(date, 'h a');
 }
 
 /** The time, preceded by the date when it is not today. */
