@@ -23,6 +23,8 @@ export function createFormatter(
     formatQuantity(t, measure, displayUnits[measure], siValue);
 
   return {
+    /** Cheaper than `useTranslation`, for components that render on every step of a drag. */
+    t,
     displayUnits,
     formatHeight: bindMeasure('height'),
     formatDistance: bindMeasure('distance'),

@@ -1,15 +1,11 @@
-import { getCalendars } from 'expo-localization';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 
-import { useSettings } from '@/settings/settingsStore';
+import type { Formatter } from './formatter';
 
-import { createFormatter, type Formatter } from './formatter';
-import { getDisplayUnits } from './units';
+export const FormatterContext = createContext<Formatter | null>(null);
 
 export function useFormatter(): Formatter {
-  const { t } = useTranslation();
-  const { units, windUnit } = useSettings();
-  const [uses24HourClock] = useState(() => getCalendars()[0].uses24hourClock ?? false);
-  return createFormatter(t, getDisplayUnits(units, windUnit), uses24HourClock);
+  const formatter = use(FormatterContext);
+  if (!formatter) throw new Error('useFormatter requires a FormatterProvider ancestor.');
+  return formatter;
 }

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { connectQueryManagers } from '@/api/connectivity';
 import { getQueryClient } from '@/api/queryClient';
+import { FormatterProvider } from '@/format/FormatterProvider';
 import { i18n } from '@/i18n/i18n';
 import { LogbookSync } from '@/logbook/components/LogbookSync';
 import { useServices } from '@/platform/services';
@@ -39,7 +40,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
         <QueryClientProvider client={getQueryClient(services)}>
           <ColorSchemeContext value={colorScheme}>
             <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-            {isLoaded && children}
+            {isLoaded && <FormatterProvider>{children}</FormatterProvider>}
             {isLoaded && <LogbookSync />}
             {isLoaded && <SavedDataRefresher />}
           </ColorSchemeContext>

@@ -5,6 +5,7 @@ import { setI18n } from 'react-i18next';
 
 import { useZonedFormatter } from '@/forecast/hooks/useZonedFormatter';
 import { getHoursAheadOfPhone, getZonedHour } from '@/forecast/zonedTime';
+import { FormatterProvider } from '@/format/FormatterProvider';
 import { i18n } from '@/i18n/i18n';
 
 const NOON = Date.parse('2027-02-20T12:00Z');
@@ -31,7 +32,9 @@ describe('on a phone in Los Angeles, which skips 02:00 to 03:00 on 14 March 2027
   });
 
   test('02:30 in Lisbon reads as 02:30', async () => {
-    const { result } = await renderHook(() => useZonedFormatter('Europe/Lisbon'));
+    const { result } = await renderHook(() => useZonedFormatter('Europe/Lisbon'), {
+      wrapper: FormatterProvider,
+    });
 
     expect(result.current.formatTime(Date.parse('2027-03-14T02:30Z'))).toBe('02:30');
   });

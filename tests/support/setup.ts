@@ -9,7 +9,7 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ measurementSystem: 'metric' }],
-  getCalendars: () => [{ uses24hourClock: true }],
+  useCalendars: () => [{ uses24hourClock: true }],
 }));
 
 // The preset keeps the real function, which needs the native renderer.

@@ -1,0 +1,22 @@
+import type { TFunction } from 'i18next';
+
+const PLACEHOLDER_PATTERN = /{{(\w+)}}/g;
+
+/**
+ * Wraps `t` so that each key is resolved once and later calls only fill in its `{{name}}`
+ * placeholders. A call with `count` goes to `t`, which selects the plural form.
+ */
+export function createCachedTranslator(t: TFunction): TFunction {
+  const translate = t as (key: string, options?: object) => string;
+  const templates = new Map<string, string>();
+
+  function translateFromCache(key: string, values?: Record<string, unknown>): string {
+    if (values && 'count' in values) return translate(key, values);
+    const template = templates.get(key) ?? translate(key, { skipInterpolation: true });
+    templates.set(key, template);
+    if (!values) return template;
+    return template.replace(PLACEHOLDER_PATTERN, (_, name: string) => String(values[name] ?? ''));
+  }
+
+  return translateFromCache as TFunction;
+}
