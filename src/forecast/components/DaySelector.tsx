@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GridCell } from '@/api/types';
+import { useFormatter } from '@/format/useFormatter';
 
 import { getAxisMaxMeters } from '../chartLayout';
 import { groupStepsByDay, type ForecastDay } from '../forecastSteps';
@@ -22,7 +22,7 @@ function useForecastDays(steps: readonly GridCell[], timeZone: string): Forecast
 }
 
 export function DaySelector({ steps, timeZone, selectedTime, onSelect }: DaySelectorProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const days = useForecastDays(steps, timeZone);
   const selectedDay = days.find((day) => selectedTime < day.endTime);
   const axisMaxMeters = getAxisMaxMeters(steps);

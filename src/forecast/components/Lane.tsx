@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, type TextProps } from '@/ui/Text';
 
-import { LaneCursor } from './LaneCursor';
-
 const LABEL_WIDTH = 64;
 export const LABEL_HEIGHT = 16;
 
@@ -23,10 +21,7 @@ export function Lane({ title, legend, height, children }: LaneProps) {
         <LaneText weight="600">{title}</LaneText>
         {legend}
       </View>
-      <View style={{ height }}>
-        <LaneCursor />
-        {children}
-      </View>
+      <View style={{ height }}>{children}</View>
     </>
   );
 }

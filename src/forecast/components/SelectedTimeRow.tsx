@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatter } from '@/format/useFormatter';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { Text } from '@/ui/Text';
 import { TOUCH_TARGET_SIZE } from '@/ui/theme';
@@ -16,7 +16,7 @@ interface SelectedTimeRowProps {
 }
 
 export function SelectedTimeRow({ selection, timeZone }: SelectedTimeRowProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { formatDayAndHour, formatTime } = useZonedFormatter(timeZone);
   const { isNow, time, jumpTo } = selection;
   const hoursAhead = getHoursAheadOfPhone(time, timeZone);
@@ -29,13 +29,7 @@ export function SelectedTimeRow({ selection, timeZone }: SelectedTimeRowProps) {
             ? t('forecast.dayAndHour', { day: t('forecast.now'), hour: formatTime(time) })
             : formatDayAndHour(time)}
         </Text>
-        {hoursAhead !== 0 && (
-          <Text variant="footnote" color="secondaryText">
-            {t(`forecast.timeDifference.${hoursAhead > 0 ? 'ahead' : 'behind'}`, {
-              hours: Math.abs(hoursAhead),
-            })}
-          </Text>
-        )}
+        {hoursAhead !== 0 && <TimeDifference hoursAhead={hoursAhead} />}
       </View>
       {!isNow && (
         <Touchable
@@ -52,6 +46,17 @@ export function SelectedTimeRow({ selection, timeZone }: SelectedTimeRowProps) {
         </Touchable>
       )}
     </View>
+  );
+}
+
+function TimeDifference({ hoursAhead }: { hoursAhead: number }) {
+  const { t } = useFormatter();
+  return (
+    <Text variant="footnote" color="secondaryText">
+      {t(`forecast.timeDifference.${hoursAhead > 0 ? 'ahead' : 'behind'}`, {
+        hours: Math.abs(hoursAhead),
+      })}
+    </Text>
   );
 }
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatUtcDay } from '@/format/time';
 import { useFormatter } from '@/format/useFormatter';
 import { useNow } from '@/format/useNow';
@@ -14,8 +12,8 @@ function getTimeOfDay(time: Date | number, timeZone: string): Date {
 
 /** Formats instants as the clocks and calendars of `timeZone` show them. */
 export function useZonedFormatter(timeZone: string) {
-  const { t } = useTranslation();
   const formatter = useFormatter();
+  const { t } = formatter;
   const todayIndex = getZonedDayIndex(useNow(), timeZone);
 
   const getDayOffset = (time: Date | number) => getZonedDayIndex(time, timeZone) - todayIndex;

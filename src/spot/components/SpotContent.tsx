@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { ForecastCard } from '@/forecast/components/ForecastCard';
-import type { ForecastSelection } from '@/forecast/hooks/useForecastSelection';
+import { useSelection } from '@/forecast/components/SelectionProvider';
 import type { Surroundings } from '@/forecast/hooks/useSurroundings';
 import type { Phrase } from '@/format/quantity';
+import { useFormatter } from '@/format/useFormatter';
 import { useNow } from '@/format/useNow';
 import { TideSection } from '@/tides/components/TideSection';
 import { Notice } from '@/ui/Notice';
@@ -20,21 +19,16 @@ import { SpotSkeleton } from './SpotSkeleton';
 import { SwellSection } from './SwellSection';
 import { WaveCard } from './WaveCard';
 
-export interface SpotContentProps {
+interface SpotContentProps {
   forecast: SpotForecast;
-  selection: ForecastSelection | null;
   surroundings: Surroundings;
   openWaterLabel: Phrase | null;
 }
 
-export function SpotContent({
-  forecast,
-  selection,
-  surroundings,
-  openWaterLabel,
-}: SpotContentProps) {
-  const { t } = useTranslation();
+export function SpotContent({ forecast, surroundings, openWaterLabel }: SpotContentProps) {
+  const { t } = useFormatter();
   const now = useNow();
+  const selection = useSelection();
   const { status, steps, cachedDataMessage } = forecast;
   const { point, timeZone, tides, shoreFacing } = surroundings;
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GridCell } from '@/api/types';
@@ -18,8 +17,7 @@ interface SpotFooterProps {
 }
 
 export function SpotFooter({ point, step, hasTides }: SpotFooterProps) {
-  const { t } = useTranslation();
-  const { formatDistance, formatCompassPoint } = useFormatter();
+  const { t, formatDistance, formatCompassPoint } = useFormatter();
 
   function describeSource(cell: GridCell): string {
     const validTime = new Date(cell.validTime);

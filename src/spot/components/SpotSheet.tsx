@@ -1,16 +1,20 @@
+import { SelectionProvider } from '@/forecast/components/SelectionProvider';
 import { useSurroundings } from '@/forecast/hooks/useSurroundings';
 import { useNow } from '@/format/useNow';
 import { useMapSelection } from '@/map/hooks/useMapSelection';
 import { useSpotTitle } from '@/places/hooks/useSpotTitle';
 import { useRecordRecent } from '@/saved/hooks/useRecordRecent';
 import type { SpotSubject } from '@/saved/subject';
+import { Sheet } from '@/ui/Sheet';
 import { useOpenWaterLabel } from '@/waves/hooks/useOpenWaterLabel';
 
 import { useSpotForecast } from '../hooks/useSpotForecast';
 import type { SpotParams } from '../spotParams';
-import { SpotView } from './SpotView';
+import { SpotActions } from './SpotActions';
+import { SpotContent } from './SpotContent';
+import { SpotSubtitle } from './SpotSubtitle';
 
-/** Loads a spot. The selected hour lives in SpotView, so scrubbing runs none of these queries. */
+/** Loads a spot. The selected hour lives in the provider, so scrubbing runs none of these queries. */
 export function SpotSheet({ point, name }: SpotParams) {
   const now = useNow();
   const title = useSpotTitle(point, name);
@@ -27,13 +31,18 @@ export function SpotSheet({ point, name }: SpotParams) {
   useRecordRecent(subject);
 
   return (
-    <SpotView
-      title={title}
-      subject={subject}
-      forecast={forecast}
-      surroundings={surroundings}
-      openWaterLabel={openWaterLabel}
-      now={now}
-    />
+    <SelectionProvider steps={forecast.steps} now={now} timeZone={surroundings.timeZone}>
+      <Sheet
+        title={title}
+        subtitle={<SpotSubtitle point={point} timeZone={surroundings.timeZone} />}
+        actions={subject && <SpotActions subject={subject} />}
+      >
+        <SpotContent
+          forecast={forecast}
+          surroundings={surroundings}
+          openWaterLabel={openWaterLabel}
+        />
+      </Sheet>
+    </SelectionProvider>
   );
 }

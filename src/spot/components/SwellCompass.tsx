@@ -1,9 +1,9 @@
 import { range } from 'd3-array';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { SwellPartition } from '@/api/types';
+import { useFormatter } from '@/format/useFormatter';
 import { toRadians } from '@/geo/coordinates';
 import { Text } from '@/ui/Text';
 import { usePalette } from '@/ui/theme';
@@ -12,6 +12,7 @@ import { getTrainColor } from '../waveTrains';
 
 const RADIUS = 47;
 const SIZE = 2 * RADIUS;
+const VIEW_BOX = `${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`;
 const ARROW_TAIL_RADIUS = 33;
 const ARROW_TIP_RADIUS = 5;
 
@@ -43,7 +44,7 @@ interface SwellCompassProps {
 
 /** Each train as an arrow whose weight follows its height, and the side on which the land lies. */
 export function SwellCompass({ partitions, shoreFacing }: SwellCompassProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const palette = usePalette();
   // The tallest train is drawn first, so that it cannot hide a smaller one from the same direction.
   const trains = [...partitions].sort((first, second) => second.height - first.height);
@@ -51,24 +52,21 @@ export function SwellCompass({ partitions, shoreFacing }: SwellCompassProps) {
 
   return (
     <View aria-hidden>
-      <Svg width={SIZE} height={SIZE} viewBox={`${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`}>
+      <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
         <Circle r={RADIUS} fill={palette.compassWater} />
         {shoreFacing !== null && (
           <Path d={LAND_PATH} fill={palette.compassLand} transform={`rotate(${shoreFacing})`} />
         )}
         <Path d={TICKS_PATH} stroke={palette.secondaryText} strokeOpacity={0.55} />
-        {trains.map((train, index) => (
-          <Path
-            key={index}
-            d={createArrowPath(train.height / maxHeight)}
-            fill={palette[getTrainColor(train)]}
-            stroke={palette[getTrainColor(train)]}
-            strokeWidth={1.5}
-            strokeLinejoin="round"
-            transform={`rotate(${train.direction})`}
-          />
-        ))}
       </Svg>
+      {trains.map((train, index) => (
+        <TrainArrow
+          key={index}
+          fromDegrees={Math.round(train.direction)}
+          weight={Math.round((10 * train.height) / maxHeight) / 10}
+          color={palette[getTrainColor(train)]}
+        />
+      ))}
       <Text
         variant="footnote"
         color="secondaryText"
@@ -78,6 +76,29 @@ export function SwellCompass({ partitions, shoreFacing }: SwellCompassProps) {
       >
         {t('format.compassSymbols.N')}
       </Text>
+    </View>
+  );
+}
+
+interface TrainArrowProps {
+  fromDegrees: number;
+  weight: number;
+  color: string;
+}
+
+/** Turns by a view transform, so that only a new `weight` or `color` draws the SVG again. */
+function TrainArrow({ fromDegrees, weight, color }: TrainArrowProps) {
+  return (
+    <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${fromDegrees}deg` }] }]}>
+      <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
+        <Path
+          d={createArrowPath(weight)}
+          fill={color}
+          stroke={color}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
+      </Svg>
     </View>
   );
 }

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { SwellPartition } from '@/api/types';
 import { useFormatter } from '@/format/useFormatter';
 import { IconBadge } from '@/ui/IconBadge';
@@ -12,8 +10,7 @@ import { getTrainClass, getTrainColor } from '../waveTrains';
 
 /** `partitions` arrives from the server with the longest period first. */
 export function SwellSection({ partitions }: { partitions: SwellPartition[] }) {
-  const { t } = useTranslation();
-  const { formatDirection } = useFormatter();
+  const { t, formatDirection } = useFormatter();
 
   return (
     <Section title={t('spot.swell.title')}>

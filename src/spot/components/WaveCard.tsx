@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GridCell } from '@/api/types';
@@ -21,8 +20,7 @@ interface WaveCardProps {
 
 /** The combined sea, beside a compass of its swell trains. */
 export function WaveCard({ heightMeters, spectrum, shoreFacing, openWaterLabel }: WaveCardProps) {
-  const { t } = useTranslation();
-  const { formatHeight, formatPeriod, formatDirection } = useFormatter();
+  const { t, formatHeight, formatPeriod, formatDirection } = useFormatter();
   const isLargeText = useIsLargeText();
   const height = formatHeight(heightMeters);
   const period = formatPeriod(spectrum?.tp ?? null);

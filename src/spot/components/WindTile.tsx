@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { WIND_RELATION_COLORS } from '@/forecast/windColors';
 import type { Phrase } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
@@ -15,16 +13,17 @@ export interface Wind {
 }
 
 export function WindTile({ wind, shoreFacing }: { wind: Wind; shoreFacing: number | null }) {
-  const { t } = useTranslation();
-  const { formatWindSpeed, formatDirection } = useFormatter();
+  const { t, formatWindSpeed, formatDirection } = useFormatter();
   const { speed, direction, gust = null } = wind;
   const relation = shoreFacing === null ? null : getWindRelation(shoreFacing, direction);
   const color = relation ? WIND_RELATION_COLORS[relation] : 'secondaryText';
+  const gustPhrase = formatWindSpeed(gust);
+  const directionPhrase = formatDirection(direction);
 
   const describeGusts = (form: keyof Phrase) =>
-    gust === null ? null : t('spot.wind.gusts', { speed: formatWindSpeed(gust)[form] });
+    gust === null ? null : t('spot.wind.gusts', { speed: gustPhrase[form] });
   const describeOrigin = (form: keyof Phrase) =>
-    t('waves.from', { direction: formatDirection(direction)[form] });
+    t('waves.from', { direction: directionPhrase[form] });
 
   return (
     <StatTile

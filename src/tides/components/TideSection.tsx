@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useZonedFormatter } from '@/forecast/hooks/useZonedFormatter';
@@ -14,8 +13,7 @@ import type { TideProps } from './TideTile';
 
 /** The next high and low after `time`, and where the prediction comes from. */
 export function TideSection({ tides, time, timeZone }: TideProps) {
-  const { t } = useTranslation();
-  const { formatDistance } = useFormatter();
+  const { t, formatDistance } = useFormatter();
   const { station, distanceMeters, prediction } = tides;
   const [first, second] = getNextExtremes(prediction, new Date(time));
 
@@ -40,9 +38,9 @@ export function TideSection({ tides, time, timeZone }: TideProps) {
 }
 
 function ExtremeRow({ extreme, timeZone }: { extreme: TideExtreme; timeZone: string }) {
-  const { t } = useTranslation();
+  const { t, formatHeight } = useFormatter();
   const { formatTime, formatDay } = useZonedFormatter(timeZone);
-  const level = useFormatter().formatHeight(extreme.levelMeters);
+  const level = formatHeight(extreme.levelMeters);
   const day = formatDay(extreme.time);
   const title = t('spot.tide.next', {
     kind: t(`spot.tide.${extreme.kind}`),

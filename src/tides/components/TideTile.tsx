@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useZonedFormatter } from '@/forecast/hooks/useZonedFormatter';
 import { useFormatter } from '@/format/useFormatter';
 import { StatTile } from '@/ui/StatTile';
@@ -15,8 +13,7 @@ export interface TideProps {
 }
 
 export function TideTile({ tides: { prediction }, time, timeZone }: TideProps) {
-  const { t } = useTranslation();
-  const { formatHeight } = useFormatter();
+  const { t, formatHeight } = useFormatter();
   const { formatTime } = useZonedFormatter(timeZone);
   const title = t('spot.tide.title');
   const level = formatHeight(getTideLevelMeters(prediction, new Date(time)));

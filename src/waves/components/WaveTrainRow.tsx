@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Phrase } from '@/format/quantity';
@@ -31,26 +30,23 @@ export function WaveTrainRow({
   caption,
   color,
 }: WaveTrainRowProps) {
-  const { t } = useTranslation();
-  const { formatHeight, formatPeriod } = useFormatter();
+  const { t, formatHeight, formatPeriod } = useFormatter();
   const isLargeText = useIsLargeText();
+  const heightPhrase = formatHeight(height);
+  const periodPhrase = formatPeriod(period);
+  const directionPhrase = direction === null ? null : formatDirection(direction);
 
   const describeSize = (form: keyof Phrase) =>
     period === null
-      ? formatHeight(height)[form]
-      : t('waves.heightAtPeriod', {
-          height: formatHeight(height)[form],
-          period: formatPeriod(period)[form],
-        });
+      ? heightPhrase[form]
+      : t('waves.heightAtPeriod', { height: heightPhrase[form], period: periodPhrase[form] });
   const describeOrigin = (form: keyof Phrase) =>
-    direction === null
-      ? undefined
-      : t('waves.from', { direction: formatDirection(direction)[form] });
+    directionPhrase ? t('waves.from', { direction: directionPhrase[form] }) : undefined;
   const icon =
     direction === null ? (
       'waves'
     ) : (
-      <DirectionArrow fromDegrees={direction} size={19} color={color} />
+      <DirectionArrow fromDegrees={Math.round(direction)} size={19} color={color} />
     );
 
   return (

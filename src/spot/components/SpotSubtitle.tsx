@@ -1,0 +1,20 @@
+import { useSelection } from '@/forecast/components/SelectionProvider';
+import { useZonedFormatter } from '@/forecast/hooks/useZonedFormatter';
+import { getHoursAheadOfPhone } from '@/forecast/zonedTime';
+import { useFormatter } from '@/format/useFormatter';
+import type { Coordinates } from '@/geo/coordinates';
+import { SheetSubtitle } from '@/ui/SheetHeader';
+
+/** The spot's coordinates, or the selected hour when it is not the current one. */
+export function SpotSubtitle({ point, timeZone }: { point: Coordinates; timeZone: string }) {
+  const { t, formatCoordinates } = useFormatter();
+  const { formatDayAndHour } = useZonedFormatter(timeZone);
+  const selection = useSelection();
+  if (!selection || selection.isNow) return <SheetSubtitle text={formatCoordinates(point)} />;
+
+  const time = formatDayAndHour(selection.time);
+  const isPhoneTime = getHoursAheadOfPhone(selection.time, timeZone) === 0;
+  return (
+    <SheetSubtitle text={isPhoneTime ? time : t('forecast.localTime', { time })} color="accent" />
+  );
+}
