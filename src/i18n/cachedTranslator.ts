@@ -7,7 +7,7 @@ const PLACEHOLDER_PATTERN = /{{(\w+)}}/g;
  * placeholders. A call with `count` goes to `t`, which selects the plural form.
  */
 export function createCachedTranslator(t: TFunction): TFunction {
-  const translate = t as (key: string, options?: object) => string;
+  const translate = t as unknown as (key: string, options?: object) => string;
   const templates = new Map<string, string>();
 
   function translateFromCache(key: string, values?: Record<string, unknown>): string {
@@ -18,5 +18,5 @@ export function createCachedTranslator(t: TFunction): TFunction {
     return template.replace(PLACEHOLDER_PATTERN, (_, name: string) => String(values[name] ?? ''));
   }
 
-  return translateFromCache as TFunction;
+  return translateFromCache as unknown as TFunction;
 }

@@ -49,3 +49,12 @@ test('a day whose midnight is skipped starts when the clocks change', () => {
 
   expect(actual).toBe(Date.parse('2027-03-28T01:00Z'));
 });
+
+test.each([
+  ['2027-03-13T23:59Z', -8],
+  ['2027-03-14T09:59Z', -8],
+  ['2027-03-14T10:00Z', -7],
+  ['2027-03-15T00:00Z', -7],
+])('around a clock change, the offset of Los Angeles at %s is %i hours', (time, expectedHours) => {
+  expect(getHoursAheadOfPhone(Date.parse(time), 'America/Los_Angeles')).toBe(expectedHours);
+});

@@ -25,11 +25,11 @@ function translateAll(translate: Translate, valueSuffix: string): string[] {
 }
 
 test('every string equals i18next’s, also when its cached template gets new values', () => {
-  const cachedTranslate = createCachedTranslator(i18n.t) as Translate;
+  const cachedTranslate = createCachedTranslator(i18n.t) as unknown as Translate;
   translateAll(cachedTranslate, ' first');
 
   expect(translateAll(cachedTranslate, ' $& <second>')).toEqual(
-    translateAll(i18n.t as Translate, ' $& <second>'),
+    translateAll(i18n.t as unknown as Translate, ' $& <second>'),
   );
 });
 
@@ -40,7 +40,7 @@ test('a count selects the plural form', () => {
 });
 
 test('a key is resolved once', () => {
-  const translate = jest.fn(i18n.t as Translate);
+  const translate = jest.fn(i18n.t as unknown as Translate);
   const t = createCachedTranslator(translate as unknown as TFunction);
 
   t('waves.from', { direction: 'N' });
