@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { connectQueryManagers } from '@/api/connectivity';
@@ -13,6 +12,7 @@ import { LogbookSync } from '@/logbook/components/LogbookSync';
 import { useServices } from '@/platform/services';
 import { SavedDataRefresher } from '@/saved/components/SavedDataRefresher';
 import { useSettings } from '@/settings/settingsStore';
+import { useAppColorScheme } from '@/settings/useAppColorScheme';
 import { ColorSchemeContext } from '@/ui/theme';
 
 import { loadPersistedStores } from './persistedStores';
@@ -21,8 +21,7 @@ import { loadPersistedStores } from './persistedStores';
 export function AppProviders({ children }: { children: ReactNode }) {
   const services = useServices();
   const { appearance } = useSettings();
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const colorScheme = appearance === 'system' ? systemScheme : appearance;
+  const colorScheme = useAppColorScheme();
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {

@@ -125,6 +125,18 @@ defineScreenshot('logbook-empty', async (app) => {
   await expect(app.page.getByText(/^No reports yet/)).toBeVisible();
 });
 
+defineScreenshot('logbook-loading', async (app) => {
+  await app.page.context().route(/\.wasm/, () => {});
+  await app.launch('/logbook');
+  await expect(app.sheet.getByLabel('Loading')).toBeVisible();
+});
+
+defineScreenshot('logbook-error', async (app) => {
+  await app.page.context().route(/\.wasm/, (route) => route.abort());
+  await app.launch('/logbook');
+  await expect(app.getButton('Try again')).toBeVisible();
+});
+
 defineScreenshot('logbook-states', openFullLogbook);
 
 defineScreenshot('logbook-swipe', async (app) => {
