@@ -1,17 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Palette } from './palette';
 import { Text } from './Text';
-import { getTintColor, ROUND_RADIUS, usePalette } from './theme';
+import { ROUND_RADIUS } from './theme';
+import { TintedSurface } from './TintedSurface';
 
 /** A short status on a tinted capsule. */
 export function Badge({ text, color }: { text: string; color: keyof Palette }) {
   return (
-    <View style={[styles.badge, { backgroundColor: getTintColor(usePalette()[color]) }]}>
-      <Text variant="label" color={color}>
+    <TintedSurface color={color} style={styles.badge}>
+      <Text variant="label" color={color} maxScale={1.6}>
         {text}
       </Text>
-    </View>
+    </TintedSurface>
   );
 }
 

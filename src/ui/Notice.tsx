@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import type { Palette } from './palette';
 import { Text } from './Text';
-import { CHIP_RADIUS, getTintColor, usePalette } from './theme';
+import { CHIP_RADIUS } from './theme';
+import { TintedSurface } from './TintedSurface';
 
 interface NoticeProps {
   icon: IconName;
@@ -14,15 +15,13 @@ interface NoticeProps {
 
 /** A tinted line inside a sheet, such as a warning about the data below it. */
 export function Notice({ icon, text, color = 'warning' }: NoticeProps) {
-  const palette = usePalette();
   return (
-    <View accessible role="alert" style={[styles.notice, { backgroundColor: palette.card }]}>
-      <View style={[styles.tint, { backgroundColor: getTintColor(palette[color]) }]} />
+    <TintedSurface accessible role="alert" color={color} style={styles.notice}>
       <Icon name={icon} size={18} color={color} />
       <Text variant="label" color={color} maxScale={1.6} style={styles.text}>
         {text}
       </Text>
-    </View>
+    </TintedSurface>
   );
 }
 
@@ -35,6 +34,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 9,
   },
-  tint: { ...StyleSheet.absoluteFill, borderRadius: CHIP_RADIUS },
   text: { flex: 1 },
 });

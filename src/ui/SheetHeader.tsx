@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
     header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 18, paddingBottom: 12 },
     row: { flexDirection: 'row', alignItems: 'center', columnGap: 10 },
-    subtitleRow: { paddingHorizontal: 4, marginTop: -3 },
+    subtitleRow: { paddingHorizontal: 4 },
     grabberRow: { position: 'absolute', top: 6, left: 0, right: 0, alignItems: 'center' },
     grabber: {
       width: 36,

@@ -3,7 +3,7 @@ import { convertToUnit, type Unit } from '@/format/units';
 import { MAX_SCALE_METERS } from './heightScale';
 
 const INNER_TICKS_METERS = [0.5, 1, 2, 4, 6];
-const INNER_TICKS_FEET = [1, 3, 6, 10, 15];
+const INNER_TICKS_FEET = [1, 3, 6, 12, 20];
 
 /** The axis is a square root, which gives everyday heights most of the width. */
 export function getAxisFraction(height: number, maximum = MAX_SCALE_METERS): number {

@@ -88,7 +88,7 @@ test('the offline banner has the date when the data is not from today', async ()
   await launchApp(phone);
 
   expect(await screen.findByText('Offline – showing data from Feb 20, 14:04')).toBeOnTheScreen();
-  expect(screen.getByText('Valid Feb 20 14:00 UTC')).toBeOnTheScreen();
+  expect(screen.getByText('Valid Feb 20, 14:00 UTC')).toBeOnTheScreen();
 });
 
 test('an unreachable server keeps the layer and says so', async () => {
@@ -121,9 +121,7 @@ test('old model data on a reachable server is labelled with its age', async () =
   phone.api.setHandler('GET /grid', () => createGrid(getValidTime(-5)));
   await launchApp(phone);
 
-  expect(
-    await screen.findByText('No newer forecast yet – these waves are from 5 h ago'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('No newer forecast – waves from 5 h ago')).toBeOnTheScreen();
 });
 
 test('a first launch offline says so and loads on reconnect without a tap', async () => {

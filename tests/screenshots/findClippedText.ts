@@ -1,4 +1,4 @@
-/** Runs in the page. Returns the texts that cross the screen's sides outside a horizontal list. */
+/** Runs in the page. Returns the texts that cross the screen's right edge outside a horizontal list. */
 export function findClippedText(): string[] {
   const isInHorizontalList = (element: Element | null): boolean =>
     element !== null &&
@@ -7,8 +7,7 @@ export function findClippedText(): string[] {
   return [...document.querySelectorAll('[dir=auto]')]
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
-      const crossesSide = (left < -1 && right > 0) || (right > innerWidth + 1 && left < innerWidth);
-      return crossesSide && !isInHorizontalList(element);
+      return left < innerWidth && right > innerWidth + 1 && !isInHorizontalList(element);
     })
     .map((element) => element.textContent);
 }

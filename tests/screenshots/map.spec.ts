@@ -41,7 +41,7 @@ defineScreenshot('map-stale-reduced-motion', async (app) => {
   await app.page.clock.setSystemTime(Date.now() + 30 * millisecondsInHour);
   await app.launch('/', { camera: BAY_AREA, settings: { windLayer: true } });
   await app.waitForWaves();
-  await expect(app.page.getByText(/^No newer forecast yet/)).toBeVisible();
+  await expect(app.page.getByText(/^No newer forecast/)).toBeVisible();
 });
 
 defineScreenshot('map-loading', async (app) => {

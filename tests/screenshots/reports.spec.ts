@@ -12,7 +12,7 @@ async function openSampleGroup(app: App) {
   const response = await app.page.request.get('/api/reports?bbox=-122,36,-121,37');
   const ids = (await response.json()).reports.map(({ id }: Report) => id);
   await app.launch(`/report/${ids[0]}?group=${ids}`, { camera: SANTA_CRUZ });
-  await expect(app.page.getByText(/^Near /)).toBeVisible();
+  await expect(app.sheet.getByText(/^Near /)).toBeVisible();
   await app.waitForWaves();
 }
 
@@ -109,7 +109,7 @@ defineScreenshot('report-own', async (app) => {
   await postReport(app);
   await app.getButton('Logbook').click();
   await getLogbookRows(app).click();
-  await expect(app.page.getByText(/^Near /)).toBeVisible();
+  await expect(app.sheet.getByText(/^Near /)).toBeVisible();
 });
 
 defineScreenshot('report-failed', async (app) => {
@@ -117,7 +117,7 @@ defineScreenshot('report-failed', async (app) => {
   await saveOffline(app, 'Knee', 'Choppy');
   await app.page.goto('/logbook');
   await app.getButton(/Failed$/).click();
-  await expect(app.page.getByText(/^Near /)).toBeVisible();
+  await expect(app.sheet.getByText(/^Near /)).toBeVisible();
 });
 
 defineScreenshot('logbook-empty', async (app) => {

@@ -69,7 +69,7 @@ test('the header keeps the drawn hour while the chosen one cannot load', async (
   await advanceTime(2000);
 
   expect(screen.getByText('Valid Sat 15:00 UTC')).toBeOnTheScreen();
-  expect(screen.getByText('This hour isn’t available right now')).toBeOnTheScreen();
+  expect(screen.getByText('This hour isn’t available')).toBeOnTheScreen();
 });
 
 test('buoy readings are not drawn over a forecast', async () => {

@@ -30,9 +30,11 @@ export function ObservationTiles({ observation }: { observation: BuoyObservation
   function describeWind(form: keyof Phrase): string {
     if (wspd === null && wdir === null) return t('buoys.detail.notReported');
     const direction = formatDirection(wdir)[form];
-    if (gst === null) return t('waves.from', { direction });
+    const origin = t('waves.from', { direction });
+    if (gst === null) return origin;
     const speed = formatWindSpeed(gst)[form === 'text' ? 'value' : form];
-    return [direction, t('buoys.detail.gusts', { speed })].join(isTileNarrow ? '\n' : ' · ');
+    const gusts = t('buoys.detail.gusts', { speed });
+    return isTileNarrow ? `${origin}\n${gusts}` : `${direction} · ${gusts}`;
   }
 
   return (

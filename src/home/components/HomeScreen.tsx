@@ -26,7 +26,7 @@ import { StatusBarScrim } from './StatusBarScrim';
 const HEADER_MARGIN = 4;
 const HEADER_HEIGHT = 52;
 /** The legend and action bar at the default text size, until they are measured. */
-const INITIAL_PANEL_HEIGHT = 135;
+const INITIAL_PANEL_HEIGHT = 146;
 
 export function HomeScreen() {
   const safeArea = useSafeAreaInsets();
@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
-    gap: 8,
+    gap: CARD_GAP,
     pointerEvents: 'box-none',
   },
   controls: { position: 'absolute', right: SCREEN_MARGIN, bottom: 0, pointerEvents: 'box-none' },

@@ -26,7 +26,7 @@ export function LegendCard({ timeline }: { timeline: ReactNode }) {
     <FloatingSurface style={styles.card}>
       {timeline}
       <HeightLegend />
-      <View style={styles.links}>
+      <View style={[styles.links, !isWrapped && styles.singleLine]}>
         <Touchable
           role="link"
           label={t('common.disclaimer')}
@@ -54,11 +54,13 @@ export function LegendCard({ timeline }: { timeline: ReactNode }) {
   );
 }
 
-const LINK_HIT_SLOP = { top: 10, bottom: 18 };
+/** Fills the space between the unit control above and the action bar below, for 44 points in all. */
+const LINK_HIT_SLOP = { top: 6, bottom: 22 };
 
 const styles = StyleSheet.create({
-  card: { borderRadius: 22, paddingHorizontal: 14, paddingTop: 4, paddingBottom: 9 },
+  card: { borderRadius: 22, paddingHorizontal: 14, paddingTop: 4, paddingBottom: 12 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  singleLine: { marginTop: LINK_HIT_SLOP.top },
   credit: { textAlign: 'right' },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -34,7 +34,7 @@ export function useHeaderText({ layer, currentGridQuery, error }: WaveLayerState
 
   const date = new Date(layer.grid.validTime);
   const tense = getTense(layer.grid, currentGridQuery.data, now);
-  const dayPattern = tense === 'past' ? 'MMM d' : 'EEE';
+  const dayPattern = tense === 'past' ? 'MMM d,' : 'EEE';
   const addDay = (day: string, time: string) => (tense === 'now' ? time : `${day} ${time}`);
   const subtitleKey = isCompact && tense === 'forecast' ? 'shortForecast' : tense;
   return {

@@ -12,7 +12,7 @@ export const common = {
     offlineTitle: 'You’re offline',
     offlineMessage: 'This will load as soon as you’re back online.',
     serverTitle: 'Can’t reach Offing',
-    serverMessage: 'Check your connection, or try again in a moment.',
+    serverMessage: 'Check your connection, or try again soon.',
   },
   cachedData: {
     offline: 'Offline – showing data from {{time}}',

@@ -15,8 +15,8 @@ export const map = {
     offlineWithoutData: 'Offline – the waves will load when you’re back online',
     serverWithoutData: 'Can’t reach Offing – tap to try again',
     noGrid: 'The first wave forecast is on its way',
-    oldModel: 'No newer forecast yet – these waves are from {{age}}',
-    forecastUnavailable: 'This hour isn’t available right now',
+    oldModel: 'No newer forecast – waves from {{age}}',
+    forecastUnavailable: 'This hour isn’t available',
   },
   unavailable: {
     title: 'This phone can’t draw the map',
