@@ -82,7 +82,7 @@ test('returning to the foreground after 60 minutes refreshes the layer', async (
 test('the offline banner has the date when the data is not from today', async () => {
   const phone = createFakePhone();
   await launchApp(phone);
-  phone.setOnline(false);
+  await act(async () => phone.setOnline(false));
   jest.setSystemTime(NOW.getTime() + 24 * 60 * MINUTE_MS);
 
   await launchApp(phone);
