@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { GridCell } from '@/api/types';
-import { getUpcomingSteps } from '@/forecast/forecastSteps';
+import { useUpcomingSteps } from '@/forecast/hooks/useUpcomingSteps';
 import { useCachedDataMessage } from '@/format/useCachedDataMessage';
 import type { Coordinates } from '@/geo/coordinates';
 import { getGeography } from '@/places/geography';
@@ -37,7 +37,7 @@ export function useSpotForecast(point: Coordinates, now: Date): SpotForecast {
     refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS),
   });
   const cachedDataMessage = useCachedDataMessage({ dataUpdatedAt, errorUpdatedAt });
-  const steps = isWater && data ? getUpcomingSteps(data, now) : [];
+  const steps = useUpcomingSteps(isWater ? data : null, now);
 
   function getStatus(): SpotForecast['status'] {
     if (isLand) return 'land';
