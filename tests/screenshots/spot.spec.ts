@@ -1,3 +1,8 @@
+import type { Locator } from '@playwright/test';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { GridCell } from '@/api/types';
+
 import { expect, type App } from '../e2e/support/app';
 import { defineScreenshot } from './capture';
 
@@ -13,18 +18,67 @@ async function openForecast(app: App, point = SANTA_CRUZ, name = '') {
   await expect(app.page.getByRole('slider', { name: 'Forecast hour' })).toBeAttached();
 }
 
+async function openExpandedForecast(app: App) {
+  await openForecast(app);
+  await app.expandSheet();
+}
+
+async function openTomorrow(app: App) {
+  await openExpandedForecast(app);
+  await app.page.getByRole('radio', { name: /^Tomorrow/ }).click();
+}
+
+function editForecast(app: App, editSteps: (steps: GridCell[]) => GridCell[]) {
+  return app.page.route('**/api/forecast*', async (route) => {
+    const { steps } = await (await route.fetch()).json();
+    await route.fulfill({ json: { steps: editSteps(steps) } });
+  });
+}
+
+function scrollToTop(locator: Locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+function scrollToChart(app: App) {
+  return scrollToTop(app.page.getByRole('radiogroup', { name: 'Forecast day' }).locator('..'));
+}
+
 defineScreenshot('spot', (app) => openForecast(app));
 
-defineScreenshot('spot-forecast', async (app) => {
-  await openForecast(app);
-  await app.expandSheet();
-  await app.page.getByRole('radio', { name: /^Tomorrow/ }).click();
+defineScreenshot('spot-forecast', openTomorrow);
+
+defineScreenshot('spot-chart', openTomorrow, scrollToChart);
+
+defineScreenshot('spot-swell', openExpandedForecast, (app) =>
+  scrollToTop(app.sheet.getByRole('heading', { name: 'Swell' })),
+);
+
+defineScreenshot('spot-details', openExpandedForecast, (app) =>
+  scrollToTop(app.sheet.getByRole('link', { name: /Official forecasts/ })),
+);
+
+defineScreenshot('spot-missing-values', async (app) => {
+  await editForecast(app, (steps) =>
+    steps.map((step) => ({ ...step, hs: 0, tp: null, dir: null, windGust: null, partitions: [] })),
+  );
+  await openExpandedForecast(app);
 });
 
-defineScreenshot('spot-details', async (app) => {
-  await openForecast(app);
-  await app.expandSheet();
-  await app.sheet.getByRole('link', { name: /Official forecasts/ }).scrollIntoViewIfNeeded();
+defineScreenshot('spot-storm', async (app) => {
+  await editForecast(app, (steps) =>
+    steps.map((step) => ({ ...step, hs: 9 + step.hs, tp: 18, windSpeed: 28, windGust: 55 })),
+  );
+  await openTomorrow(app);
+});
+
+defineScreenshot('spot-stale-forecast', async (app) => {
+  await editForecast(app, (steps) => steps.slice(0, 8));
+  await openExpandedForecast(app);
+  await app.page.route('**/api/forecast*', (route) => route.fulfill({ status: 503 }));
+  await app.setControls({ isOnline: false });
+  await app.page.clock.setFixedTime(Date.now() + 2 * millisecondsInHour);
+  await app.setControls({ isOnline: true });
+  await expect(app.sheet.getByRole('alert')).toContainText('Can’t refresh');
 });
 
 defineScreenshot('spot-other-time-zone', async (app) => {
@@ -45,6 +99,7 @@ defineScreenshot('spot-open-ocean', async (app) => {
 defineScreenshot('spot-loading', async (app) => {
   await app.page.route('**/api/forecast*', () => {});
   await openSpot(app);
+  await app.expandSheet();
 });
 
 defineScreenshot('spot-land', async (app) => {
