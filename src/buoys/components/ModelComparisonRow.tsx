@@ -42,7 +42,7 @@ export function ModelComparisonRow({ point }: { point: Coordinates }) {
           )
         }
         title={describeResult('text')}
-        subtitle={`${buoy.name} · ${distance.text} · ${age}`}
+        subtitle={`${buoy.name}\n${distance.text} · ${age}`}
         label={`${describeResult('spoken')}, ${spokenSource}, ${age}`}
         onPress={() => router.push(getBuoyHref(buoy.id))}
       />

@@ -7,6 +7,7 @@ import type { Coordinates } from '@/geo/coordinates';
 import { getBuoyHref } from '@/map/sheetLinks';
 import { StatTile } from '@/ui/StatTile';
 import { Text } from '@/ui/Text';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import { useBuoys } from '../hooks/useBuoys';
 import { findNearestBuoy, MAX_BUOY_DISTANCE_METERS } from '../nearbyBuoys';
@@ -16,6 +17,7 @@ export function NearestBuoyTile({ point }: { point: Coordinates }) {
   const { t } = useTranslation();
   const { formatAge, formatDistance, formatHeight } = useFormatter();
   const now = useNow();
+  const isCompact = useIsCompactWidth();
   const { data: buoys, isError } = useBuoys();
   const nearest = buoys && findNearestBuoy(buoys, point);
 
@@ -36,7 +38,7 @@ export function NearestBuoyTile({ point }: { point: Coordinates }) {
   const staleAge = buoy.isStale ? formatAge(new Date(buoy.lastObsTime), now) : null;
   return (
     <StatTile
-      title={t('buoys.nearest.titleWithDistance', {
+      title={t(`buoys.nearest.${isCompact ? 'shortTitleWithDistance' : 'titleWithDistance'}`, {
         distance: formatDistance(distanceMeters).text,
       })}
       quantity={formatHeight(buoy.latestObservation.wvht)}

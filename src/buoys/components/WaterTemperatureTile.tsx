@@ -21,7 +21,7 @@ export function WaterTemperatureTile({ point }: { point: Coordinates }) {
     <StatTile
       title={t('buoys.waterNow')}
       quantity={formatTemperature(reading.value)}
-      detail={`${name} · ${distance.text}`}
+      detail={`${distance.text} · ${name}`}
       spokenDetail={t('buoys.nameAndDistance', { name, distance: distance.spoken })}
     />
   );

@@ -7,6 +7,7 @@ export const buoys = {
   nearest: {
     title: 'Nearest buoy',
     titleWithDistance: 'Nearest buoy · {{distance}}',
+    shortTitleWithDistance: 'Buoy · {{distance}}',
     none: 'None within {{distance}}',
     unavailable: 'Couldn’t load buoys',
   },
