@@ -69,7 +69,7 @@ const dark: Palette = {
   localWind: '#41C9B4',
   compassWater: '#1F3048',
   compassLand: '#3B3C3A',
-  chartCursor: 'rgba(160, 205, 255, 0.26)',
+  chartCursor: 'rgba(40, 130, 255, 0.26)',
 
   mapSpace: '#060C18',
   mapLand: '#242C38',
