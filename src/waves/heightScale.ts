@@ -1,3 +1,4 @@
+import { hcl } from 'd3-color';
 import { scaleLinear } from 'd3-scale';
 
 import { getLuminance } from '@/ui/luminance';
@@ -32,4 +33,17 @@ const BLACK_TEXT_MIN_LUMINANCE = 0.179;
 /** Returns black or white, whichever is more readable on the height's colour. */
 export function getTextColorOnHeight(meters: number): string {
   return getLuminance(getHeightColor(meters)) > BLACK_TEXT_MIN_LUMINANCE ? '#000000' : '#FFFFFF';
+}
+
+/** In HCL lightness, from 0 to 100. A smaller difference fades into the background. */
+const MIN_LIGHTNESS_DIFFERENCE = 24;
+
+/** Returns the height's colour, or the nearest shade of it that shows on `background`. */
+export function getHeightOutlineColor(meters: number, background: string): string {
+  const color = getHeightColor(meters);
+  const { h, c, l } = hcl(color);
+  const backgroundLightness = hcl(background).l;
+  if (Math.abs(l - backgroundLightness) >= MIN_LIGHTNESS_DIFFERENCE) return color;
+  const direction = backgroundLightness > 50 ? -1 : 1;
+  return hcl(h, c, backgroundLightness + direction * MIN_LIGHTNESS_DIFFERENCE).formatHex();
 }

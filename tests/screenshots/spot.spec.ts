@@ -7,6 +7,8 @@ import { expect, type App } from '../e2e/support/app';
 import { defineScreenshot } from './capture';
 
 const SANTA_CRUZ = { lat: 36.93, lon: -122.03 };
+/** Leaves less than a day of the 120-hour forecast. */
+const STALE_FORECAST_AGE_MS = 104 * millisecondsInHour;
 
 async function openSpot(app: App, { lat, lon } = SANTA_CRUZ, name = '') {
   await app.launch(`/spot?lat=${lat}&lon=${lon}&name=${name}`, { camera: { lat, lon, zoom: 8 } });
@@ -25,7 +27,8 @@ async function openExpandedForecast(app: App) {
 
 async function openTomorrow(app: App) {
   await openExpandedForecast(app);
-  await app.page.getByRole('radio', { name: /^Tomorrow/ }).click();
+  // `click` can scroll the sheet while it is still expanding.
+  await app.page.getByRole('radio', { name: /^Tomorrow/ }).dispatchEvent('click');
 }
 
 function editForecast(app: App, editSteps: (steps: GridCell[]) => GridCell[]) {
@@ -72,12 +75,11 @@ defineScreenshot('spot-storm', async (app) => {
 });
 
 defineScreenshot('spot-stale-forecast', async (app) => {
-  await editForecast(app, (steps) => steps.slice(0, 8));
-  await openExpandedForecast(app);
+  await openForecast(app);
   await app.page.route('**/api/forecast*', (route) => route.fulfill({ status: 503 }));
-  await app.setControls({ isOnline: false });
-  await app.page.clock.setFixedTime(Date.now() + 2 * millisecondsInHour);
-  await app.setControls({ isOnline: true });
+  await app.page.clock.setSystemTime(Date.now() + STALE_FORECAST_AGE_MS);
+  await app.page.reload();
+  await app.expandSheet();
   await expect(app.sheet.getByRole('alert')).toContainText('Can’t refresh');
 });
 
@@ -88,7 +90,7 @@ defineScreenshot('spot-other-time-zone', async (app) => {
     .getByRole('radiogroup', { name: 'Forecast day' })
     .getByRole('radio')
     .last()
-    .click();
+    .dispatchEvent('click');
 });
 
 defineScreenshot('spot-open-ocean', async (app) => {

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { setForecastTime } from '@/map/mapStore';
 
-import { getValidTime } from '../support/fixtures';
+import { createFakePhone } from '../support/fakePhone';
+import { createCell, getValidTime } from '../support/fixtures';
 import { advanceTime, launchApp } from '../support/launchApp';
 import {
   createPhoneWithForecast,
@@ -12,6 +14,8 @@ import {
   openSpot,
   tapMap,
 } from './openSpot';
+
+afterEach(() => jest.restoreAllMocks());
 
 function pickDay(name: RegExp) {
   return fireEvent.press(screen.getByRole('radio', { name }));
@@ -48,6 +52,27 @@ test('a step on the chart updates the waves, wind, swell trains and tide', async
   expect(screen.getByLabelText(/ind, 2 knots/)).toBeOnTheScreen();
   expect(screen.getByText('0.6 m at 14 s')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Tide, /)).not.toHaveAccessibleName(previousTideLabel);
+});
+
+test('on a narrow phone, the chart repeats the selected hour’s values', async () => {
+  const window = Dimensions.get('window');
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ ...window, width: 320 });
+  await openSpot(createPhoneWithForecast({ tp: 11 }));
+
+  await stepChart('increment');
+
+  expect(screen.getByText('1.1 m at 11 s', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a forecast that ends today has no day buttons', async () => {
+  const phone = createFakePhone();
+  const steps = [0, 1, 2].map((hour) => createCell({ validTime: getValidTime(hour) }));
+  phone.api.setHandler('GET /forecast', () => ({ steps }));
+
+  await openSpot(phone);
+
+  expect(screen.getByRole('slider', { name: 'Forecast hour' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: /^Today/ })).toBeNull();
 });
 
 test('stepping past midnight moves to the adjacent day', async () => {

@@ -3,9 +3,10 @@ import { rgb } from 'd3-color';
 import { getLuminance } from '@/ui/luminance';
 import { palettes } from '@/ui/palette';
 import { getTintColor } from '@/ui/theme';
-import { getHeightColor, getTextColorOnHeight } from '@/waves/heightScale';
+import { getHeightColor, getHeightOutlineColor, getTextColorOnHeight } from '@/waves/heightScale';
 
 const AA_CONTRAST = 4.5;
+const MIN_OUTLINE_CONTRAST = 1.8;
 const TEXT_ROLES = ['text', 'secondaryText', 'accent', 'success', 'warning', 'error', 'report'];
 
 function getContrast(first: string, second: string): number {
@@ -31,6 +32,18 @@ describe.each(Object.entries(palettes))('the %s palette', (_name, palette) => {
   test.each(TEXT_ROLES)('%s is readable on its own tint over a card', (role) => {
     const tint = blendColors(getTintColor(palette[role]), palette.card);
     expect(getContrast(palette[role], tint)).toBeGreaterThanOrEqual(AA_CONTRAST);
+  });
+
+  test('a chart label is readable on the cursor', () => {
+    const cursor = blendColors(palette.chartCursor, palette.card);
+    expect(getContrast(palette.secondaryText, cursor)).toBeGreaterThanOrEqual(AA_CONTRAST);
+  });
+
+  test('a height bar’s outline shows on a card at every height', () => {
+    for (let meters = 0; meters <= 12; meters += 0.05) {
+      const outline = getHeightOutlineColor(meters, palette.card);
+      expect(getContrast(outline, palette.card)).toBeGreaterThanOrEqual(MIN_OUTLINE_CONTRAST);
+    }
   });
 
   test('text on the accent colour is readable', () => {

@@ -3,23 +3,35 @@ import { StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '@/ui/theme';
 
 import type { ChartColumn } from '../chartLayout';
-import { TIME_AXIS_HEIGHT } from './TimeAxis';
+import { LANE_HEADING_HEIGHT } from './Lane';
+import { TIDE_LANE_HEIGHT } from './TideLane';
+import { WAVE_LANE_HEIGHT } from './WaveLane';
+import { WIND_LANE_HEIGHT } from './WindLane';
 
-/** Marks the selected hour across all lanes. It moves by a transform, which needs no layout. */
-export function ChartCursor({ column: { left, width } }: { column: ChartColumn }) {
-  return <View style={[useStyles().cursor, { width, transform: [{ translateX: left }] }]} />;
+interface ChartCursorProps {
+  column: ChartColumn;
+  hasTideLane: boolean;
+}
+
+/** Marks the selected hour in each lane, clear of its title. A transform moves it without layout. */
+export function ChartCursor({ column: { left, width }, hasTideLane }: ChartCursorProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.cursor, { width, transform: [{ translateX: left }] }]}>
+      <View style={[styles.segment, { height: WAVE_LANE_HEIGHT }]} />
+      <View style={[styles.segment, { height: WIND_LANE_HEIGHT }]} />
+      {hasTideLane && <View style={[styles.segment, { height: TIDE_LANE_HEIGHT }]} />}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
-    cursor: {
-      position: 'absolute',
-      left: 0,
-      top: 0,
-      bottom: TIME_AXIS_HEIGHT,
+    cursor: { position: 'absolute', left: 0, top: 0 },
+    segment: {
+      marginTop: LANE_HEADING_HEIGHT,
       borderRadius: 4,
       backgroundColor: palette.chartCursor,
-      pointerEvents: 'none',
     },
   }),
 );

@@ -1,12 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getNightIntervals } from '@/places/sunTimes';
-import { createThemedStyles } from '@/ui/theme';
-
 import type { ChartLayout } from '../chartLayout';
 import type { Surroundings } from '../hooks/useSurroundings';
 import { TideLane } from './TideLane';
-import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
+import { TimeAxis } from './TimeAxis';
 import { WaveLane } from './WaveLane';
 import { WindLane } from './WindLane';
 
@@ -18,22 +15,9 @@ interface ChartDrawingProps {
 
 /** Takes nothing that depends on the selection, so scrubbing never renders it again. */
 export function ChartDrawing({ layout, axisMaxMeters, surroundings }: ChartDrawingProps) {
-  const styles = useStyles();
-  const { point, timeZone, shoreFacing, tides } = surroundings;
-  const { timeScale, startTime, endTime } = layout;
-  const nights = getNightIntervals(point, new Date(startTime), new Date(endTime));
-
+  const { timeZone, shoreFacing, tides } = surroundings;
   return (
     <View aria-hidden style={styles.drawing}>
-      {nights.map(({ start, end }) => (
-        <View
-          key={start.getTime()}
-          style={[
-            styles.night,
-            { left: timeScale(start), width: timeScale(end) - timeScale(start) },
-          ]}
-        />
-      ))}
       <WaveLane layout={layout} axisMaxMeters={axisMaxMeters} />
       <WindLane layout={layout} shoreFacing={shoreFacing} />
       {tides && <TideLane layout={layout} prediction={tides.prediction} timeZone={timeZone} />}
@@ -42,15 +26,4 @@ export function ChartDrawing({ layout, axisMaxMeters, surroundings }: ChartDrawi
   );
 }
 
-const useStyles = createThemedStyles((palette) =>
-  StyleSheet.create({
-    drawing: { pointerEvents: 'none' },
-    night: {
-      position: 'absolute',
-      top: 0,
-      bottom: TIME_AXIS_HEIGHT,
-      borderRadius: 6,
-      backgroundColor: palette.sheet,
-    },
-  }),
-);
+const styles = StyleSheet.create({ drawing: { pointerEvents: 'none' } });

@@ -6,7 +6,7 @@ import { playSelectionHaptic } from '@/ui/haptics';
 import { Text } from '@/ui/Text';
 import { CHIP_RADIUS, getTintColor, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { getHeightColor } from '@/waves/heightScale';
+import { HeightBar } from '@/waves/components/HeightBar';
 
 import { getPeakHeights, type ForecastDay } from '../forecastSteps';
 import { useZonedFormatter } from '../hooks/useZonedFormatter';
@@ -51,18 +51,20 @@ export function DayButton({ day, timeZone, axisMaxMeters, isSelected, onSelect }
         {isToday(morningTime) ? t('forecast.today') : formatShortWeekday(morningTime)}
       </Text>
       <View style={styles.bars}>
-        {peakHeights.map((meters, index) => (
-          <View
-            key={index}
-            style={[
-              styles.bar,
-              {
-                height: ((meters ?? 0) / axisMaxMeters) * MAX_BAR_HEIGHT,
-                backgroundColor: meters === null ? palette.divider : getHeightColor(meters),
-              },
-            ]}
-          />
-        ))}
+        {peakHeights.map((meters, index) =>
+          meters === null ? (
+            <View
+              key={index}
+              style={[styles.bar, { borderColor: palette.divider, borderWidth: 1 }]}
+            />
+          ) : (
+            <HeightBar
+              key={index}
+              meters={meters}
+              style={[styles.bar, { height: (meters / axisMaxMeters) * MAX_BAR_HEIGHT }]}
+            />
+          ),
+        )}
       </View>
       <Text variant="footnote" color={isSelected ? 'text' : 'secondaryText'} maxScale={1.1}>
         {maxHeight.text}

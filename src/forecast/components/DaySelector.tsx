@@ -26,6 +26,7 @@ export function DaySelector({ steps, timeZone, selectedTime, onSelect }: DaySele
   const days = useForecastDays(steps, timeZone);
   const selectedDay = days.find((day) => selectedTime < day.endTime);
   const axisMaxMeters = getAxisMaxMeters(steps);
+  if (days.length < 2) return null;
 
   return (
     <View role="radiogroup" aria-label={t('forecast.days.label')} style={styles.days}>

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import type { GridCell } from '@/api/types';
 import { Card } from '@/ui/Card';
+import { useIsLargeText } from '@/ui/theme';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import { getStepTime } from '../forecastSteps';
 import type { ForecastSelection } from '../hooks/useForecastSelection';
@@ -9,6 +11,7 @@ import type { Surroundings } from '../hooks/useSurroundings';
 import { DaySelector } from './DaySelector';
 import { ForecastChart } from './ForecastChart';
 import { SelectedTimeRow } from './SelectedTimeRow';
+import { SelectedValues } from './SelectedValues';
 
 export interface ForecastProps {
   steps: readonly GridCell[];
@@ -19,6 +22,11 @@ export interface ForecastProps {
 /** Five days at a glance, above one day in detail. */
 export function ForecastCard({ steps, selection, surroundings }: ForecastProps) {
   const { timeZone } = surroundings;
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactWidth();
+  // The wave card and the chart do not fit on the screen together.
+  const needsValues = isLargeText || isCompact;
+
   return (
     <Card style={styles.card}>
       <DaySelector
@@ -28,6 +36,7 @@ export function ForecastCard({ steps, selection, surroundings }: ForecastProps) 
         onSelect={selection.jumpTo}
       />
       <SelectedTimeRow selection={selection} timeZone={timeZone} />
+      {needsValues && <SelectedValues step={selection.step} />}
       <ForecastChart steps={steps} selection={selection} surroundings={surroundings} />
     </Card>
   );

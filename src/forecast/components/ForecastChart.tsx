@@ -15,6 +15,7 @@ import { useZonedFormatter } from '../hooks/useZonedFormatter';
 import { ChartCursor } from './ChartCursor';
 import { ChartDrawing } from './ChartDrawing';
 import type { ForecastProps } from './ForecastCard';
+import { NightBands } from './NightBands';
 
 export function ForecastChart({ steps, selection, surroundings }: ForecastProps) {
   const { t, formatHeight, formatWindSpeed, formatCompassPoint } = useFormatter();
@@ -42,6 +43,10 @@ export function ForecastChart({ steps, selection, surroundings }: ForecastProps)
 
   return (
     <View style={styles.chart}>
+      <NightBands layout={layout} point={surroundings.point} />
+      {selectedColumn && (
+        <ChartCursor column={selectedColumn} hasTideLane={surroundings.tides !== null} />
+      )}
       <Scrubber
         label={t('forecast.chart.label')}
         spokenValue={t('forecast.chart.value', {
@@ -60,7 +65,6 @@ export function ForecastChart({ steps, selection, surroundings }: ForecastProps)
           surroundings={surroundings}
         />
       </Scrubber>
-      {selectedColumn && <ChartCursor column={selectedColumn} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Text, type TextProps } from '@/ui/Text';
 
 const LABEL_WIDTH = 64;
 export const LABEL_HEIGHT = 16;
+export const LANE_HEADING_HEIGHT = LABEL_HEIGHT + 5;
 
 interface LaneProps {
   title: string;
@@ -41,7 +42,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
     paddingHorizontal: 4,
-    paddingTop: 5,
+    alignItems: 'flex-end',
+    height: LANE_HEADING_HEIGHT,
   },
   label: { position: 'absolute', width: LABEL_WIDTH, alignItems: 'center' },
 });

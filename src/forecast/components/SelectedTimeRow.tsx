@@ -5,6 +5,7 @@ import { playSelectionHaptic } from '@/ui/haptics';
 import { Text } from '@/ui/Text';
 import { TOUCH_TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import type { ForecastSelection } from '../hooks/useForecastSelection';
 import { useZonedFormatter } from '../hooks/useZonedFormatter';
@@ -51,8 +52,10 @@ export function SelectedTimeRow({ selection, timeZone }: SelectedTimeRowProps) {
 
 function TimeDifference({ hoursAhead }: { hoursAhead: number }) {
   const { t } = useFormatter();
+  // The line must fit beside the button that appears while scrubbing.
+  const maxScale = useIsCompactWidth() ? 1 : 1.2;
   return (
-    <Text variant="footnote" color="secondaryText">
+    <Text variant="footnote" color="secondaryText" maxScale={maxScale} numberOfLines={1}>
       {t(`forecast.timeDifference.${hoursAhead > 0 ? 'ahead' : 'behind'}`, {
         hours: Math.abs(hoursAhead),
       })}
@@ -62,6 +65,6 @@ function TimeDifference({ hoursAhead }: { hoursAhead: number }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', paddingLeft: 8 },
-  texts: { flex: 1, paddingVertical: 6 },
+  texts: { flex: 1, paddingVertical: 8 },
   button: { height: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: 8 },
 });

@@ -10,10 +10,10 @@ import type { ChartLayout } from '../chartLayout';
 import { useZonedFormatter } from '../hooks/useZonedFormatter';
 import { LABEL_HEIGHT, Lane, LaneLabel, LaneText } from './Lane';
 
-const LANE_HEIGHT = 68;
+export const TIDE_LANE_HEIGHT = 68;
 const LABEL_GAP = 3;
 const CURVE_TOP = LABEL_HEIGHT + LABEL_GAP;
-const CURVE_BOTTOM = LANE_HEIGHT - LABEL_HEIGHT - LABEL_GAP;
+const CURVE_BOTTOM = TIDE_LANE_HEIGHT - LABEL_HEIGHT - LABEL_GAP;
 /** Half the width of a time label, which must not cross the chart's edge. */
 const LABEL_MARGIN = 28;
 
@@ -52,12 +52,12 @@ export function TideLane({ layout, prediction, timeZone }: TideLaneProps) {
   });
   const createArea = area<TideLevel>()
     .x((level) => timeScale(level.time))
-    .y0(LANE_HEIGHT)
+    .y0(TIDE_LANE_HEIGHT)
     .y1((level) => levelScale(level.levelMeters));
 
   return (
-    <Lane title={t('spot.tide.title')} height={LANE_HEIGHT}>
-      <Svg width={width} height={LANE_HEIGHT}>
+    <Lane title={t('spot.tide.title')} height={TIDE_LANE_HEIGHT}>
+      <Svg width={width} height={TIDE_LANE_HEIGHT}>
         <Path d={createArea(curve) ?? ''} fill={getTintColor(accent)} />
         <Path d={createArea.lineY1()(curve) ?? ''} fill="none" stroke={accent} strokeWidth={2} />
         {extremes.map(({ time, x, y }) => (

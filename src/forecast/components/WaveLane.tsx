@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/format/useFormatter';
-import { getHeightColor } from '@/waves/heightScale';
+import { HeightBar } from '@/waves/components/HeightBar';
 
 import type { ChartLayout } from '../chartLayout';
 import { LABEL_HEIGHT, Lane, LaneLabel, LaneText } from './Lane';
@@ -12,6 +12,7 @@ const MAX_BAR_HEIGHT = 62;
 const MIN_BAR_HEIGHT = 2;
 const BAR_GAP = 2.5;
 const BASELINE = LABEL_HEIGHT + MAX_BAR_HEIGHT;
+export const WAVE_LANE_HEIGHT = BASELINE + LABEL_HEIGHT + 2;
 
 interface WaveLaneProps {
   layout: ChartLayout;
@@ -28,11 +29,12 @@ export function WaveLane({ layout, axisMaxMeters }: WaveLaneProps) {
   return (
     <Lane
       title={t('forecast.chart.waves', { unit: formatHeight(0).unit })}
-      height={BASELINE + LABEL_HEIGHT + 2}
+      height={WAVE_LANE_HEIGHT}
     >
       {layout.columns.map(({ step, left, width }) => (
-        <View
+        <HeightBar
           key={step.validTime}
+          meters={step.hs}
           style={[
             styles.bar,
             {
@@ -40,7 +42,6 @@ export function WaveLane({ layout, axisMaxMeters }: WaveLaneProps) {
               top: BASELINE - getBarHeight(step.hs),
               width: Math.max(0, width - BAR_GAP),
               height: getBarHeight(step.hs),
-              backgroundColor: getHeightColor(step.hs),
             },
           ]}
         />

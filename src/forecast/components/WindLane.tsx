@@ -10,6 +10,7 @@ import { LABEL_HEIGHT, Lane, LaneLabel, LaneText } from './Lane';
 
 const ARROW_SIZE = 17;
 const ARROW_TOP = 3;
+export const WIND_LANE_HEIGHT = ARROW_TOP + ARROW_SIZE + 2 * LABEL_HEIGHT + 2;
 
 interface WindLaneProps {
   layout: ChartLayout;
@@ -36,7 +37,7 @@ export function WindLane({ layout, shoreFacing }: WindLaneProps) {
     <Lane
       title={t('forecast.chart.wind', { unit: formatWindSpeed(0).unit })}
       legend={shoreFacing !== null && legend}
-      height={ARROW_TOP + ARROW_SIZE + 2 * LABEL_HEIGHT + 2}
+      height={WIND_LANE_HEIGHT}
     >
       {layout.labeledColumns.map(({ step, x }) => (
         <LaneLabel key={step.validTime} x={x} top={ARROW_TOP}>

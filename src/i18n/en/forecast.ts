@@ -5,6 +5,7 @@ export const forecast = {
   tomorrow: 'Tomorrow',
   dayAndHour: '{{day}}, {{hour}}',
   localTime: '{{time}} local',
+  wind: 'Wind {{speed}} {{direction}}',
   timeDifference: {
     ahead: 'Local time, {{hours}} h ahead of you',
     behind: 'Local time, {{hours}} h behind you',

@@ -2,12 +2,12 @@ export const spot = {
   title: { off: 'Off {{name}}', near: 'Near {{name}}', land: 'On land', unnamed: 'Spot' },
   land: {
     title: 'No wave data on land',
-    message: 'Tap the water to see its waves, wind and tide.',
+    message: 'Tap the water for its forecast.',
     showWater: 'Show the nearest water',
   },
   noCoverage: {
     title: 'No wave forecast here',
-    message: 'The model leaves out most lakes, narrow inlets and sea ice. Try more open water.',
+    message: 'Most lakes, narrow inlets and sea ice have none. Try more open water.',
   },
   mapValues: {
     offline: 'Offline – showing the map’s values for {{time}}',
@@ -23,6 +23,7 @@ export const spot = {
       'cross-shore': 'Cross-shore wind',
     },
     gusts: 'Gusts {{speed}}',
+    gustsTitle: 'Gusts',
     offshore: 'Offshore',
     onshore: 'Onshore',
   },
@@ -42,7 +43,7 @@ export const spot = {
     low: 'Low',
     next: '{{kind}} at {{time}}',
     station: '{{name}}, {{distance}} away. Heights above {{datum}}.',
-    credit: 'Data: {{credit}}, via Neaps',
+    credit: 'Data: {{credit}}, via Neaps.',
   },
   sun: {
     title: 'Daylight',

@@ -1,6 +1,7 @@
 import type { Surroundings } from '@/forecast/hooks/useSurroundings';
+import { useFormatter } from '@/format/useFormatter';
 import { TideTile } from '@/tides/components/TideTile';
-import { TileRow } from '@/ui/StatTile';
+import { StatTile, TileRow } from '@/ui/StatTile';
 
 import { WindTile, type Wind } from './WindTile';
 
@@ -11,7 +12,19 @@ interface ConditionTilesProps {
 }
 
 export function ConditionTiles({ wind, surroundings, time }: ConditionTilesProps) {
+  const { t, formatWindSpeed } = useFormatter();
   const { shoreFacing, tides, timeZone } = surroundings;
+
+  // Without a tide tile, the gusts take its half of the row.
+  if (!tides && wind?.gust !== undefined) {
+    const { gust, ...meanWind } = wind;
+    return (
+      <TileRow>
+        <WindTile wind={meanWind} shoreFacing={shoreFacing} />
+        <StatTile title={t('spot.wind.gustsTitle')} quantity={formatWindSpeed(gust)} />
+      </TileRow>
+    );
+  }
   return (
     <TileRow>
       {wind && <WindTile wind={wind} shoreFacing={shoreFacing} />}

@@ -8,7 +8,13 @@ import type { SpotSubject } from '@/saved/subject';
 import { IconButton } from '@/ui/IconButton';
 import { useLatestRef } from '@/ui/useLatestRef';
 
-export function SpotActions({ subject }: { subject: SpotSubject }) {
+interface SpotActionsProps {
+  subject: SpotSubject;
+  /** Share keeps its space while the forecast loads, so that the title does not wrap anew. */
+  isLoading: boolean;
+}
+
+export function SpotActions({ subject, isLoading }: SpotActionsProps) {
   const selection = useSelection();
   const { t } = useFormatter();
   const canShare = selection !== null;
@@ -22,7 +28,14 @@ export function SpotActions({ subject }: { subject: SpotSubject }) {
 
   return (
     <>
-      {canShare && <IconButton icon="share" label={t('common.share')} onPress={openShareSheet} />}
+      {(canShare || isLoading) && (
+        <IconButton
+          disabled={!canShare}
+          icon="share"
+          label={t('common.share')}
+          onPress={openShareSheet}
+        />
+      )}
       <SaveButton subject={subject} />
     </>
   );

@@ -5,8 +5,8 @@ import { formatUtcDay, formatUtcTime } from '@/format/time';
 import { useFormatter } from '@/format/useFormatter';
 import { getBearing, getDistanceMeters, type Coordinates } from '@/geo/coordinates';
 import { MAX_STATION_DISTANCE_METERS } from '@/tides/tideStations';
-import { Text } from '@/ui/Text';
-import { TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { Text, type TextProps } from '@/ui/Text';
+import { TOUCH_TARGET_SIZE, useIsLargeText } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { openOfficialForecasts } from '@/waves/officialForecasts';
 
@@ -18,6 +18,7 @@ interface SpotFooterProps {
 
 export function SpotFooter({ point, step, hasTides }: SpotFooterProps) {
   const { t, formatDistance, formatCompassPoint } = useFormatter();
+  const isLargeText = useIsLargeText();
 
   function describeSource(cell: GridCell): string {
     const validTime = new Date(cell.validTime);
@@ -29,35 +30,41 @@ export function SpotFooter({ point, step, hasTides }: SpotFooterProps) {
       day: formatUtcDay(validTime, 'EEE'),
       time: formatUtcTime(validTime),
     });
-    return `${modelPoint} · ${valid}`;
+    return [modelPoint, valid].join(isLargeText ? '\n' : ' · ');
   }
 
   return (
     <View style={styles.footer}>
       {!hasTides && (
-        <Text variant="caption" color="secondaryText" style={styles.centered}>
+        <FooterText>
           {t('spot.footer.noTides', { distance: formatDistance(MAX_STATION_DISTANCE_METERS).text })}
-        </Text>
+        </FooterText>
       )}
-      {step && (
-        <Text variant="caption" color="secondaryText" style={styles.centered}>
-          {describeSource(step)}
-        </Text>
-      )}
+      {step && <FooterText>{describeSource(step)}</FooterText>}
       <Touchable
         role="link"
         label={`${t('common.disclaimer')}. ${t('common.officialForecasts')}`}
         onPress={openOfficialForecasts}
         style={styles.link}
       >
-        <Text variant="caption" color="secondaryText" style={styles.centered}>
-          {t('common.disclaimer')}
-        </Text>
-        <Text variant="label" color="accent" style={styles.centered}>
+        <FooterText>{t('common.disclaimer')}</FooterText>
+        <FooterText variant="label" color="accent">
           {t('common.officialForecasts')}
-        </Text>
+        </FooterText>
       </Touchable>
     </View>
+  );
+}
+
+function FooterText(props: TextProps) {
+  return (
+    <Text
+      variant="caption"
+      color="secondaryText"
+      maxScale={1.6}
+      style={styles.centered}
+      {...props}
+    />
   );
 }
 

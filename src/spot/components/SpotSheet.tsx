@@ -35,7 +35,9 @@ export function SpotSheet({ point, name }: SpotParams) {
       <Sheet
         title={title}
         subtitle={<SpotSubtitle point={point} timeZone={surroundings.timeZone} />}
-        actions={subject && <SpotActions subject={subject} />}
+        actions={
+          subject && <SpotActions subject={subject} isLoading={forecast.status === 'loading'} />
+        }
       >
         <SpotContent
           forecast={forecast}

@@ -3,43 +3,77 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/ui/Card';
 import { Skeleton } from '@/ui/Skeleton';
-import { CARD_GAP, CHIP_RADIUS, ROUND_RADIUS } from '@/ui/theme';
+import { TILE_VERTICAL_PADDING, TileRow } from '@/ui/StatTile';
+import { useTextStyle, type TextVariant } from '@/ui/Text';
+import { CARD_GAP, CHIP_RADIUS, ROUND_RADIUS, useIsLargeText } from '@/ui/theme';
+
+import { COMPASS_SIZE } from './SwellCompass';
+import { PEAK_MAX_SCALE } from './WaveCard';
 
 export function SpotSkeleton() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const tile = (
-    <Card style={styles.lines}>
-      <Skeleton width="45%" height={12} />
-      <Skeleton width="55%" height={24} />
-      <Skeleton width="80%" height={24} />
+    <Card style={[styles.card, !isLargeText && styles.fill]}>
+      <LineSkeleton variant="label" characterCount={12} />
+      <LineSkeleton variant="value" characterCount={5} />
+      <LineSkeleton variant="label" characterCount={14} />
+      <LineSkeleton variant="caption" characterCount={10} />
     </Card>
   );
 
   return (
     <View accessible aria-busy aria-label={t('common.loading')} style={styles.column}>
-      <Card style={[styles.row, styles.hero]}>
-        <View style={styles.lines}>
-          <Skeleton width={84} height={12} />
-          <Skeleton width={112} height={44} />
-          <Skeleton width={140} height={14} />
+      <Card style={[styles.card, styles.hero]}>
+        <View style={styles.fill}>
+          <LineSkeleton variant="label" characterCount={11} />
+          <LineSkeleton variant="hero" characterCount={4} />
+          <LineSkeleton variant="body" characterCount={17} maxScale={PEAK_MAX_SCALE} />
         </View>
-        <Skeleton width={94} height={94} radius={ROUND_RADIUS} />
+        {!isLargeText && (
+          <Skeleton width={COMPASS_SIZE} height={COMPASS_SIZE} radius={ROUND_RADIUS} />
+        )}
       </Card>
-      <View style={styles.row}>
+      <TileRow>
         {tile}
         {tile}
-      </View>
-      <Card style={styles.column}>
+      </TileRow>
+      <Card style={styles.forecast}>
         <Skeleton height={60} radius={CHIP_RADIUS} />
-        <Skeleton height={280} radius={CHIP_RADIUS} />
+        <LineSkeleton variant="body" characterCount={14} maxScale={1.2} />
+        <Skeleton height={300} radius={CHIP_RADIUS} />
       </Card>
+    </View>
+  );
+}
+
+const CHARACTER_WIDTH_EM = 0.5;
+const LETTER_HEIGHT_EM = 0.9;
+
+interface LineSkeletonProps {
+  variant: TextVariant;
+  characterCount: number;
+  maxScale?: number;
+}
+
+/** Has the height of a line of text at the user's text size. */
+function LineSkeleton({ variant, characterCount, maxScale }: LineSkeletonProps) {
+  const { fontSize, lineHeight } = useTextStyle(variant, maxScale);
+  return (
+    <View style={[styles.line, { height: lineHeight }]}>
+      <Skeleton
+        width={characterCount * CHARACTER_WIDTH_EM * fontSize}
+        height={LETTER_HEIGHT_EM * fontSize}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { gap: CARD_GAP },
-  row: { flexDirection: 'row', gap: CARD_GAP },
-  hero: { alignItems: 'center', paddingVertical: 10 },
-  lines: { flex: 1, gap: 8 },
+  card: { paddingVertical: TILE_VERTICAL_PADDING },
+  hero: { flexDirection: 'row', alignItems: 'center' },
+  forecast: { gap: 14, padding: 12 },
+  fill: { flex: 1 },
+  line: { justifyContent: 'center' },
 });

@@ -11,8 +11,8 @@ import { usePalette } from '@/ui/theme';
 import { getTrainColor } from '../waveTrains';
 
 const RADIUS = 47;
-const SIZE = 2 * RADIUS;
-const VIEW_BOX = `${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`;
+export const COMPASS_SIZE = 2 * RADIUS;
+const VIEW_BOX = `${-RADIUS} ${-RADIUS} ${COMPASS_SIZE} ${COMPASS_SIZE}`;
 const ARROW_TAIL_RADIUS = 33;
 const ARROW_TIP_RADIUS = 5;
 
@@ -52,7 +52,7 @@ export function SwellCompass({ partitions, shoreFacing }: SwellCompassProps) {
 
   return (
     <View aria-hidden>
-      <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
+      <Svg width={COMPASS_SIZE} height={COMPASS_SIZE} viewBox={VIEW_BOX}>
         <Circle r={RADIUS} fill={palette.compassWater} />
         {shoreFacing !== null && (
           <Path d={LAND_PATH} fill={palette.compassLand} transform={`rotate(${shoreFacing})`} />
@@ -88,16 +88,14 @@ interface TrainArrowProps {
 
 /** Turns by a view transform, so that only a new `weight` or `color` draws the SVG again. */
 function TrainArrow({ fromDegrees, weight, color }: TrainArrowProps) {
+  const { card } = usePalette();
+  const path = createArrowPath(weight);
   return (
     <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${fromDegrees}deg` }] }]}>
-      <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
-        <Path
-          d={createArrowPath(weight)}
-          fill={color}
-          stroke={color}
-          strokeWidth={1.5}
-          strokeLinejoin="round"
-        />
+      <Svg width={COMPASS_SIZE} height={COMPASS_SIZE} viewBox={VIEW_BOX}>
+        {/* The halo separates arrows that overlap. */}
+        <Path d={path} stroke={card} strokeWidth={3.5} strokeLinejoin="round" />
+        <Path d={path} fill={color} stroke={color} strokeWidth={1.5} strokeLinejoin="round" />
       </Svg>
     </View>
   );

@@ -10,6 +10,9 @@ import { ValueText } from '@/ui/ValueText';
 
 import { SwellCompass } from './SwellCompass';
 
+/** Keeps the period and direction on one line, so that scrubbing does not move the chart. */
+export const PEAK_MAX_SCALE = 1.6;
+
 interface WaveCardProps {
   heightMeters: number;
   /** Null when only the height is known. */
@@ -52,13 +55,15 @@ export function WaveCard({ heightMeters, spectrum, shoreFacing, openWaterLabel }
         </View>
         <ValueText quantity={height} size="hero" />
         {hasPeak ? (
-          <Text weight="600" maxScale={1.7}>
+          <Text weight="600" maxScale={PEAK_MAX_SCALE}>
             {period.text}
-            <Text color="secondaryText" maxScale={1.7}>{` ${t('spot.from')} `}</Text>
+            <Text color="secondaryText" maxScale={PEAK_MAX_SCALE}>{` ${t('spot.from')} `}</Text>
             {direction.text}
           </Text>
         ) : (
-          <Text color="secondaryText">{missingPeakText}</Text>
+          <Text color="secondaryText" maxScale={PEAK_MAX_SCALE}>
+            {missingPeakText}
+          </Text>
         )}
       </View>
       {spectrum && !isLargeText && (

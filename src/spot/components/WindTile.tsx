@@ -5,23 +5,26 @@ import { getWindRelation } from '@/places/windRelation';
 import { DirectionArrow } from '@/ui/DirectionArrow';
 import { StatTile } from '@/ui/StatTile';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/theme';
 
 export interface Wind {
   speed: number;
   direction: number;
+  /** Null when the model has none for the hour; undefined when the source has no gusts at all. */
   gust?: number | null;
 }
 
 export function WindTile({ wind, shoreFacing }: { wind: Wind; shoreFacing: number | null }) {
   const { t, formatWindSpeed, formatDirection } = useFormatter();
-  const { speed, direction, gust = null } = wind;
+  const arrowSize = useIsLargeText() ? 32 : 22;
+  const { speed, direction, gust } = wind;
   const relation = shoreFacing === null ? null : getWindRelation(shoreFacing, direction);
   const color = relation ? WIND_RELATION_COLORS[relation] : 'secondaryText';
-  const gustPhrase = formatWindSpeed(gust);
+  const gustPhrase = formatWindSpeed(gust ?? null);
   const directionPhrase = formatDirection(direction);
 
   const describeGusts = (form: keyof Phrase) =>
-    gust === null ? null : t('spot.wind.gusts', { speed: gustPhrase[form] });
+    gust === undefined ? null : t('spot.wind.gusts', { speed: gustPhrase[form] });
   const describeOrigin = (form: keyof Phrase) =>
     t('waves.from', { direction: directionPhrase[form] });
 
@@ -30,11 +33,11 @@ export function WindTile({ wind, shoreFacing }: { wind: Wind; shoreFacing: numbe
       title={relation ? t(`spot.wind.titles.${relation}`) : t('waves.wind')}
       titleColor={color}
       quantity={formatWindSpeed(speed)}
-      valueIcon={<DirectionArrow fromDegrees={direction} size={22} color={color} />}
+      valueIcon={<DirectionArrow fromDegrees={direction} size={arrowSize} color={color} />}
       detail={
         <>
           <Text variant="label">{describeOrigin('text')}</Text>
-          {gust !== null && `\n${describeGusts('text')}`}
+          {gust !== undefined && `\n${describeGusts('text')}`}
         </>
       }
       spokenDetail={[describeOrigin('spoken'), describeGusts('spoken')].filter(Boolean).join(', ')}

@@ -23,14 +23,12 @@ export function TideSection({ tides, time, timeZone }: TideProps) {
         {first && <ExtremeRow extreme={first} timeZone={timeZone} />}
         {second && <ExtremeRow extreme={second} timeZone={timeZone} />}
       </ListGroup>
-      <Text variant="caption" color="secondaryText" style={styles.station}>
+      <Text variant="caption" color="secondaryText" maxScale={1.6} style={styles.source}>
         {t('spot.tide.station', {
           name: station.name,
           distance: formatDistance(distanceMeters).text,
           datum: station.datum,
-        })}
-      </Text>
-      <Text variant="footnote" color="secondaryText" style={styles.credit}>
+        })}{' '}
         {t('spot.tide.credit', { credit: station.credit })}
       </Text>
     </Section>
@@ -59,6 +57,5 @@ function ExtremeRow({ extreme, timeZone }: { extreme: TideExtreme; timeZone: str
 }
 
 const styles = StyleSheet.create({
-  station: { paddingHorizontal: 14, paddingTop: 6 },
-  credit: { paddingHorizontal: 14, paddingTop: 2 },
+  source: { paddingHorizontal: 14, paddingTop: 6 },
 });

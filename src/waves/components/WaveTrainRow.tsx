@@ -59,7 +59,9 @@ export function WaveTrainRow({
         .join(', ')}
       trailing={
         <View style={!isLargeText && styles.names}>
-          <Text color="secondaryText">{name}</Text>
+          <Text variant={isLargeText ? 'caption' : 'body'} color="secondaryText">
+            {name}
+          </Text>
           {caption !== undefined && (
             <Text variant="caption" color="secondaryText">
               {caption}
