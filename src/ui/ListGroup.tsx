@@ -2,13 +2,16 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
+import { useShowsRowBadges } from './DecorativeBadges';
 import { createThemedStyles } from './theme';
 
 /** Aligns a divider with the title of a ListRow that has a leading badge. */
 const BADGE_ROW_INSET = 60;
+const PLAIN_ROW_INSET = 14;
 
-export function Divider({ inset = BADGE_ROW_INSET }: { inset?: number }) {
-  return <View style={[useStyles().divider, { marginLeft: inset }]} />;
+export function Divider({ inset }: { inset?: number }) {
+  const titleInset = useShowsRowBadges() ? BADGE_ROW_INSET : PLAIN_ROW_INSET;
+  return <View style={[useStyles().divider, { marginLeft: inset ?? titleInset }]} />;
 }
 
 interface ListGroupProps {

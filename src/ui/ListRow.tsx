@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useShowsRowBadges } from './DecorativeBadges';
 import { Icon } from './Icon';
+import { preventBreaksInPhrases } from './lineBreaks';
 import { Text } from './Text';
 import { useIsLargeText } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
   title: string;
   subtitle?: string;
-  /** A small line under `trailing` that qualifies its value. */
+  /** A small third line that qualifies the row's values. */
   note?: string;
   /** What a screen reader says; by default the title and subtitle. */
   label?: string;
   leading?: ReactNode;
-  /** A row with `onPress` shows a chevron by default. */
+  /** A row with `onPress` shows a chevron unless this is set, to null if need be. */
   trailing?: ReactNode;
 }
 
@@ -29,34 +32,32 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactWidth();
+  const showsBadge = useShowsRowBadges();
   const spokenLabel = label ?? (subtitle ? `${title}, ${subtitle}` : title);
+  const formatLine = (text: string) =>
+    isLargeText || isCompact ? preventBreaksInPhrases(text) : text;
   const content = (
     <>
-      <View style={styles.columns}>
-        {leading}
-        <View style={styles.texts}>
-          <Text variant="headline" numberOfLines={isLargeText ? undefined : 2}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="secondaryText">
-              {subtitle}
-            </Text>
-          )}
-          {isLargeText && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
-        </View>
-        {!isLargeText && trailing}
-        {!trailing && onPress && <Icon name="chevron" size={18} color="secondaryText" />}
-      </View>
-      {note !== undefined && (
-        <Text
-          variant="note"
-          color="secondaryText"
-          style={isLargeText ? styles.stackedNote : styles.note}
-        >
-          {note}
+      {showsBadge && leading}
+      <View style={styles.texts}>
+        <Text variant="headline" numberOfLines={isLargeText ? undefined : 2}>
+          {title}
         </Text>
-      )}
+        {subtitle !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {formatLine(subtitle)}
+          </Text>
+        )}
+        {note !== undefined && (
+          <Text variant="note" color="secondaryText">
+            {formatLine(note)}
+          </Text>
+        )}
+        {isLargeText && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
+      </View>
+      {!isLargeText && trailing}
+      {trailing === undefined && onPress && <Icon name="chevron" size={18} color="secondaryText" />}
     </>
   );
 
@@ -79,12 +80,10 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: 14,
     paddingVertical: 9,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
   },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  note: { textAlign: 'right', marginTop: 2, marginBottom: -2 },
-  // Aligned with the title of a row that has a leading badge.
-  stackedNote: { marginLeft: 46, marginTop: 4 },
   texts: { flex: 1 },
-  stackedTrailing: { alignSelf: 'flex-start', marginTop: 6 },
+  stackedTrailing: { alignSelf: 'flex-start', marginTop: 6, marginBottom: 4 },
 });
