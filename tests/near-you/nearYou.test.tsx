@@ -33,6 +33,22 @@ test('lists the 5 nearest buoys in order', async () => {
   expect(names).toEqual(['Station 1', 'Station 2', 'Station 3', 'Station 4', 'Station 5']);
 });
 
+test('says that no buoy is near when the closest is over 500 km away', async () => {
+  await launchApp(createPhone(undefined, [createBuoy({ lat: 30, lon: -122.03 })]), '/near-you');
+
+  expect(await screen.findByText(/^No buoy is near you.* 773 km away/)).toBeOnTheScreen();
+});
+
+test('lists a buoy over 500 km away under its own heading, after the near ones', async () => {
+  const distantBuoy = createBuoy({ id: 'S9', name: 'Station 9', lat: 30, lon: -122.03 });
+  await launchApp(createPhone(undefined, [distantBuoy, ...BUOYS.slice(1, 3)]), '/near-you');
+  await findRow(/^Station 9/);
+
+  const texts = screen.getAllByText(/^(Station|Distant|No buoy)/);
+  const actual = texts.map((text) => text.children.join(''));
+  expect(actual).toEqual(['Station 1', 'Station 2', 'Distant buoys', 'Station 9']);
+});
+
 test('lists 5 waters with their current height', async () => {
   await launchApp(createPhone(), '/near-you');
   await findRow(/^Santa Cruz, 1.8 meters, 10 seconds from northwest/);

@@ -5,6 +5,8 @@ export const nearYou = {
   approximate: 'From your approximate location',
   waters: 'Waters',
   buoys: 'Buoys',
+  distantBuoys: 'Distant buoys',
+  noBuoyNearby: 'No buoy is near you.\nThe closest is {{distance}} away.',
   noModelData: 'No model data',
   farFromCoast: 'You’re far from the coast.\nThe closest water is {{distance}} away.',
   cachedHeights: {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/platform/services';
+import { DecorativeBadges } from '@/ui/DecorativeBadges';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { SkeletonRows } from '@/ui/SkeletonRows';
@@ -22,12 +23,14 @@ export function NearYouSheet() {
   if (search.status === 'locating') {
     return (
       <Sheet title={title} subtitle={t('nearYou.locating')}>
-        <Section title={t('nearYou.waters')}>
-          <SkeletonRows rowCount={ROW_COUNT} />
-        </Section>
-        <Section title={t('nearYou.buoys')}>
-          <SkeletonRows rowCount={ROW_COUNT} />
-        </Section>
+        <DecorativeBadges>
+          <Section title={t('nearYou.waters')}>
+            <SkeletonRows rowCount={ROW_COUNT} />
+          </Section>
+          <Section title={t('nearYou.buoys')}>
+            <SkeletonRows rowCount={ROW_COUNT} />
+          </Section>
+        </DecorativeBadges>
       </Sheet>
     );
   }
@@ -36,8 +39,10 @@ export function NearYouSheet() {
     const isApproximate = search.fix.accuracyMeters >= APPROXIMATE_ACCURACY_METERS;
     return (
       <Sheet title={title} subtitle={t(isApproximate ? 'nearYou.approximate' : 'nearYou.sorting')}>
-        <NearestWaters origin={search.fix} />
-        <NearestBuoys origin={search.fix} />
+        <DecorativeBadges>
+          <NearestWaters origin={search.fix} />
+          <NearestBuoys origin={search.fix} />
+        </DecorativeBadges>
       </Sheet>
     );
   }

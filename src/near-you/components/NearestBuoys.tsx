@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Buoy } from '@/api/types';
 import { BuoyRow } from '@/buoys/components/BuoyRow';
 import { useBuoys } from '@/buoys/hooks/useBuoys';
+import { MAX_BUOY_DISTANCE_METERS } from '@/buoys/nearbyBuoys';
 import { useCachedDataMessage } from '@/format/useCachedDataMessage';
 import { useFormatter } from '@/format/useFormatter';
-import { rankByDistance, type Coordinates } from '@/geo/coordinates';
+import { rankByDistance, type Coordinates, type Ranked } from '@/geo/coordinates';
 import { getBuoyHref } from '@/map/sheetLinks';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
@@ -18,12 +20,33 @@ import { openNearby } from '../openNearby';
 
 export const ROW_COUNT = 5;
 
+function BuoyList({ buoys }: { buoys: Ranked<Buoy>[] }) {
+  const { formatDistance } = useFormatter();
+  return (
+    <ListGroup>
+      {buoys.map(({ item: buoy, distanceMeters }) => (
+        <BuoyRow
+          key={buoy.id}
+          buoy={buoy}
+          detail={formatDistance(distanceMeters)}
+          onPress={() => openNearby(buoy, getBuoyHref(buoy.id))}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+/** The 5 nearest buoys. Those too far away to describe the user's water have their own heading. */
 export function NearestBuoys({ origin }: { origin: Coordinates }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const query = useBuoys();
   const cachedDataMessage = useCachedDataMessage(query);
-  const nearestBuoys = rankByDistance(origin, query.data ?? []).slice(0, ROW_COUNT);
+  const buoys = rankByDistance(origin, query.data ?? []).slice(0, ROW_COUNT);
+  const nearbyBuoys = buoys.filter(
+    ({ distanceMeters }) => distanceMeters <= MAX_BUOY_DISTANCE_METERS,
+  );
+  const distantBuoys = buoys.slice(nearbyBuoys.length);
 
   return (
     <>
@@ -39,19 +62,22 @@ export function NearestBuoys({ origin }: { origin: Coordinates }) {
             <StateMessage icon="buoy" title={t('nearYou.noBuoys')} />
           </Card>
         )}
-        {nearestBuoys.length > 0 && (
-          <ListGroup>
-            {nearestBuoys.map(({ item: buoy, distanceMeters }) => (
-              <BuoyRow
-                key={buoy.id}
-                buoy={buoy}
-                detail={formatDistance(distanceMeters)}
-                onPress={() => openNearby(buoy, getBuoyHref(buoy.id))}
-              />
-            ))}
-          </ListGroup>
+        {nearbyBuoys.length > 0 && <BuoyList buoys={nearbyBuoys} />}
+        {nearbyBuoys.length === 0 && buoys[0] && (
+          <Notice
+            icon="buoy"
+            color="accent"
+            text={t('nearYou.noBuoyNearby', {
+              distance: formatDistance(buoys[0].distanceMeters).text,
+            })}
+          />
         )}
       </Section>
+      {distantBuoys.length > 0 && (
+        <Section title={t('nearYou.distantBuoys')}>
+          <BuoyList buoys={distantBuoys} />
+        </Section>
+      )}
       {cachedDataMessage && <Notice icon="offline" text={cachedDataMessage} />}
     </>
   );
