@@ -46,6 +46,14 @@ describe('rows', () => {
     expect(await screen.findByText(/Open water, 22 km S/)).toBeOnTheScreen();
   });
 
+  test('a saved and a recent spot with the same name have their coordinates', async () => {
+    await storeSubjects([CANYON], [{ ...CANYON, lat: 36.7 }]);
+    await launchApp(createPhone(), '/search');
+
+    expect(await screen.findByRole('button', { name: /^Canyon, 36.80° N/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Canyon, 36.70° N/ })).toBeOnTheScreen();
+  });
+
   test('a saved buoy has its own reading under the name that the user gave it', async () => {
     await storeSubjects([{ ...BUOY, name: 'The Bar' }]);
     await launchApp(createPhone(), '/search');

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SectionHeading } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { TOUCH_TARGET_SIZE } from '@/ui/theme';
+import { TOUCH_TARGET_SIZE, useIsLargeText } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 interface ActionHeadingProps {
@@ -13,8 +13,9 @@ interface ActionHeadingProps {
 
 /** A SectionHeading with a text button at its end. */
 export function ActionHeading({ action, ...heading }: ActionHeadingProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isLargeText && styles.raisedRow]}>
       <View style={styles.heading}>
         <SectionHeading {...heading} />
       </View>
@@ -29,7 +30,8 @@ export function ActionHeading({ action, ...heading }: ActionHeadingProps) {
 
 // The negative margin lets the button's touch target use the gap above the section.
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', marginTop: -8 },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  raisedRow: { marginTop: -8 },
   heading: { flex: 1, paddingBottom: 2 },
   button: {
     minWidth: 72,

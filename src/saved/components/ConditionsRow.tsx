@@ -7,10 +7,9 @@ import type { Phrase } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
 import { IconBadge } from '@/ui/IconBadge';
 import { ListRow } from '@/ui/ListRow';
-import { useIsLargeText } from '@/ui/theme';
-import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 
 import type { ForecastSummary } from '../forecastSummary';
+import { useNamesakePosition } from '../hooks/useNamesakePosition';
 import type { Subject } from '../subject';
 import { SavedBadge } from './SavedBadge';
 import { Sparkline } from './Sparkline';
@@ -41,10 +40,9 @@ export function ConditionsRow({
 }: ConditionsRowProps) {
   const { t } = useTranslation();
   const { formatHeight } = useFormatter();
-  const isCompact = useIsCompactWidth();
-  const isLargeText = useIsLargeText();
+  const position = useNamesakePosition(subject);
   const peakHeights = isSaved ? summary?.peakHeights : undefined;
-  const spokenParts = [subject.name, detail.spoken];
+  const spokenParts = [subject.name, position, detail.spoken].filter(Boolean);
   if (openWaterLabel) spokenParts.push(openWaterLabel.spoken);
   if (peakHeights) {
     const height = formatHeight(max(peakHeights, Number) ?? null).spoken;
@@ -61,11 +59,11 @@ export function ConditionsRow({
         )
       }
       title={subject.name}
-      subtitle={detail.text}
+      subtitle={position ? `${position}\n${detail.text}` : detail.text}
       note={openWaterLabel?.text}
       label={spokenParts.join(', ')}
       trailing={
-        <View style={isCompact && !isLargeText ? styles.column : styles.row}>
+        <View style={styles.trailing}>
           {peakHeights && <Sparkline heights={peakHeights} />}
           {badge}
         </View>
@@ -76,6 +74,5 @@ export function ConditionsRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  column: { alignItems: 'center', gap: 4 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 
+import { useShowsRowBadges } from '@/ui/DecorativeBadges';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/IconButton';
-import { useTextStyle } from '@/ui/Text';
+import { Text, useTextStyle } from '@/ui/Text';
 import { CHIP_RADIUS, createThemedStyles, TOUCH_TARGET_SIZE, usePalette } from '@/ui/theme';
 
+import { useNamesakePosition } from '../hooks/useNamesakePosition';
 import { removeSubject, renameSubject } from '../savedStore';
 import type { Subject } from '../subject';
 import { SavedBadge } from './SavedBadge';
@@ -20,6 +22,9 @@ export function EditableSubjectRow({ subject }: { subject: Subject }) {
   const palette = usePalette();
   const { fontSize, fontWeight } = useTextStyle('headline', 1.5);
   const [originalName] = useState(subject.name);
+  // Kept while the name is edited, so that the row does not change its height.
+  const [position] = useState(useNamesakePosition(subject));
+  const showsBadge = useShowsRowBadges();
   const [text, setText] = useState(subject.name);
 
   function changeName(newText: string) {
@@ -35,20 +40,29 @@ export function EditableSubjectRow({ subject }: { subject: Subject }) {
 
   return (
     <View style={styles.row}>
-      <SavedBadge kind={subject.kind} />
-      <TextInput
-        aria-label={t('saved.rename', { name: originalName })}
-        value={text}
-        onChangeText={changeName}
-        placeholder={originalName}
-        placeholderTextColor={palette.secondaryText}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="done"
-        allowFontScaling={false}
-        style={[styles.input, { fontSize, fontWeight }]}
-      />
+      {showsBadge && <SavedBadge kind={subject.kind} />}
+      <View style={[styles.field, showsBadge && styles.fieldAfterBadge]}>
+        <TextInput
+          aria-label={t('saved.rename', {
+            name: [originalName, position].filter(Boolean).join(', '),
+          })}
+          value={text}
+          onChangeText={changeName}
+          placeholder={originalName}
+          placeholderTextColor={palette.secondaryText}
+          maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
+          allowFontScaling={false}
+          style={[styles.input, { fontSize, fontWeight }]}
+        />
+        {position !== null && (
+          <Text variant="caption" color="secondaryText" maxScale={1.5} style={styles.position}>
+            {position}
+          </Text>
+        )}
+      </View>
       <IconButton
         icon="delete"
         color="error"
@@ -70,11 +84,11 @@ const useStyles = createThemedStyles((palette) =>
       paddingRight: 6,
       paddingVertical: 6.5,
     },
+    field: { flex: 1 },
+    fieldAfterBadge: { marginLeft: 6 },
+    position: { marginLeft: 12, marginTop: 2 },
     input: {
-      flex: 1,
-      minWidth: 0,
       minHeight: TOUCH_TARGET_SIZE,
-      marginLeft: 6,
       paddingHorizontal: 12,
       borderRadius: CHIP_RADIUS,
       backgroundColor: palette.sheet,

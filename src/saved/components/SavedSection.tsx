@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DecorativeBadges } from '@/ui/DecorativeBadges';
 import { ListGroup } from '@/ui/ListGroup';
 
 import { useSparklineRange } from '../hooks/useSparklineRange';
@@ -33,11 +34,13 @@ export function SavedSection({ subjects, onOpen }: SubjectSectionProps) {
         }}
       />
       {isEditing ? (
-        <ListGroup>
-          {subjects.map((subject) => (
-            <EditableSubjectRow key={getSubjectKey(subject)} subject={subject} />
-          ))}
-        </ListGroup>
+        <DecorativeBadges>
+          <ListGroup>
+            {subjects.map((subject) => (
+              <EditableSubjectRow key={getSubjectKey(subject)} subject={subject} />
+            ))}
+          </ListGroup>
+        </DecorativeBadges>
       ) : (
         <SubjectList subjects={subjects} isSaved onOpen={onOpen} />
       )}

@@ -1,9 +1,12 @@
 import { max } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/ui/theme';
+import { useIsLargeText, usePalette } from '@/ui/theme';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 import { getHeightColor } from '@/waves/heightScale';
 
+/** At large text the sparkline has a line of its own. */
+const WIDTHS = { compact: 38, regular: 50, largeText: 90 };
 const HEIGHT = 26;
 const MIN_BAR_HEIGHT = 3;
 /** Rows share this scale until one exceeds it, so that a calm week looks calm. */
@@ -12,10 +15,12 @@ const MIN_SCALE_METERS = 3;
 /** One bar for each wave height in metres; null draws a gray stub. */
 export function Sparkline({ heights }: { heights: readonly (number | null)[] }) {
   const { controlFill } = usePalette();
+  const isCompact = useIsCompactWidth();
+  const width = useIsLargeText() ? WIDTHS.largeText : isCompact ? WIDTHS.compact : WIDTHS.regular;
   const scaleMeters = Math.max(MIN_SCALE_METERS, max(heights, Number) ?? 0);
 
   return (
-    <View style={styles.bars}>
+    <View style={[styles.bars, { width }]}>
       {heights.map((meters, index) => (
         <View
           key={index}
@@ -33,6 +38,6 @@ export function Sparkline({ heights }: { heights: readonly (number | null)[] }) 
 }
 
 const styles = StyleSheet.create({
-  bars: { width: 50, height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 1.5 },
+  bars: { height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 1.5 },
   bar: { flex: 1, borderRadius: 1.5 },
 });

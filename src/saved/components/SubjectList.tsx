@@ -1,8 +1,8 @@
+import { DecorativeBadges } from '@/ui/DecorativeBadges';
 import { ListGroup } from '@/ui/ListGroup';
 
 import { getSubjectKey, type Subject } from '../subject';
-import { BuoySubjectRow } from './BuoySubjectRow';
-import { SpotSubjectRow } from './SpotSubjectRow';
+import { SubjectRow } from './SubjectRow';
 
 interface SubjectListProps {
   subjects: readonly Subject[];
@@ -10,19 +10,19 @@ interface SubjectListProps {
   onOpen: (subject: Subject) => void;
 }
 
-/** Spots and buoys with their current conditions. */
 export function SubjectList({ subjects, isSaved, onOpen }: SubjectListProps) {
   return (
-    <ListGroup>
-      {subjects.map((subject) => {
-        const key = getSubjectKey(subject);
-        const rowProps = { isSaved, onPress: () => onOpen(subject) };
-        return subject.kind === 'spot' ? (
-          <SpotSubjectRow key={key} subject={subject} {...rowProps} />
-        ) : (
-          <BuoySubjectRow key={key} subject={subject} {...rowProps} />
-        );
-      })}
-    </ListGroup>
+    <DecorativeBadges>
+      <ListGroup>
+        {subjects.map((subject) => (
+          <SubjectRow
+            key={getSubjectKey(subject)}
+            subject={subject}
+            isSaved={isSaved}
+            onOpen={onOpen}
+          />
+        ))}
+      </ListGroup>
+    </DecorativeBadges>
   );
 }

@@ -1,0 +1,17 @@
+import { useSnapshot } from 'valtio';
+
+import { useFormatter } from '@/format/useFormatter';
+
+import { savedStore } from '../savedStore';
+import { isSameSubject, type Subject } from '../subject';
+
+/** Returns a spot's coordinates when another saved or recent spot has its name, else null. */
+export function useNamesakePosition(subject: Subject): string | null {
+  const { formatCoordinates } = useFormatter();
+  const { saved, recent } = useSnapshot(savedStore.state);
+  const hasNamesake = [...saved, ...recent].some(
+    (other) =>
+      other.kind === 'spot' && other.name === subject.name && !isSameSubject(other, subject),
+  );
+  return subject.kind === 'spot' && hasNamesake ? formatCoordinates(subject) : null;
+}
