@@ -29,10 +29,14 @@ export type PlaceSearch = (query: string, near?: Coordinates) => Place[];
 
 export async function buildPlaceSearch(table: PlaceTable): Promise<PlaceSearch> {
   const index = await buildNameIndex(table);
-  return (query, near) =>
-    findMatches(index, table.regions, query, near).map(({ record }) =>
-      toPlace(record, table.regions),
-    );
+  // A place keeps its identity between queries, so that its row need not render again.
+  const places = new Map<PlaceRecord, Place>();
+  function getPlace({ record }: Match): Place {
+    const place = places.get(record) ?? toPlace(record, table.regions);
+    places.set(record, place);
+    return place;
+  }
+  return (query, near) => findMatches(index, table.regions, query, near).map(getPlace);
 }
 
 function findMatches(

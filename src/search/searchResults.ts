@@ -4,13 +4,14 @@ import { parseCoordinates, type ParsedCoordinates } from '@/geo/parseCoordinates
 import type { Place } from '@/places/placeIndex';
 import type { Subject } from '@/saved/subject';
 
-const MAX_SAVED_COUNT = 5;
-const MAX_BUOY_COUNT = 6;
-const MAX_PLACE_COUNT = 12;
-/** Fewer places are listed when buoys match too, so that the buoys below them are in reach. */
-const MAX_PLACE_COUNT_ABOVE_BUOYS = 6;
-/** The first keystroke mounts every row at once, and its results are the least specific. */
-const MAX_GROUP_SIZE_FOR_ONE_CHARACTER = 3;
+/** A keyboard leaves room for about five rows, so further ones would be rendered and never read. */
+export const MAX_ROW_COUNT = 8;
+/** One character says little about what is meant. */
+const MAX_ROW_COUNT_FOR_ONE_CHARACTER = 4;
+export const MAX_SAVED_COUNT = MAX_ROW_COUNT / 2;
+
+/** One array for every empty group, whose section then skips rendering. */
+const NO_ITEMS: never[] = [];
 
 export interface SearchSources {
   findSaved: (query: string) => Subject[];
@@ -30,18 +31,24 @@ export interface SearchResults {
 export type Destination =
   Subject | { kind: 'place'; place: Place } | { kind: 'coordinates'; point: Coordinates };
 
+function takeFirst<Item>(items: Item[], count: number): Item[] {
+  return items.length === 0 || count === 0 ? NO_ITEMS : items.slice(0, count);
+}
+
+/** Saved rows take up to half of the list. Buoys get a third of the rest, and what places leave. */
 export function findResults(sources: SearchSources, query: string): SearchResults {
-  const getLimit = (maxCount: number) =>
-    query.length === 1 ? MAX_GROUP_SIZE_FOR_ONE_CHARACTER : maxCount;
-  const saved = sources.findSaved(query).slice(0, getLimit(MAX_SAVED_COUNT));
+  const isOneCharacter = query.length === 1;
+  const rowCount = isOneCharacter ? MAX_ROW_COUNT_FOR_ONE_CHARACTER : MAX_ROW_COUNT;
+  const saved = takeFirst(sources.findSaved(query), rowCount / 2);
   const isListedAsSaved = (buoy: Buoy) =>
     saved.some((subject) => subject.kind === 'buoy' && subject.id === buoy.id);
-  const buoys = sources
-    .findBuoys(query)
-    .filter((buoy) => !isListedAsSaved(buoy))
-    .slice(0, getLimit(MAX_BUOY_COUNT));
-  const placeCount = buoys.length > 0 ? MAX_PLACE_COUNT_ABOVE_BUOYS : MAX_PLACE_COUNT;
-  const places = sources.findPlaces(query).slice(0, getLimit(placeCount));
+  const allPlaces = sources.findPlaces(query);
+  const allBuoys = sources.findBuoys(query).filter((buoy) => !isListedAsSaved(buoy));
+
+  const freeRowCount = rowCount - saved.length;
+  const reservedBuoyCount = isOneCharacter ? 0 : Math.ceil(freeRowCount / 3);
+  const buoys = takeFirst(allBuoys, Math.max(reservedBuoyCount, freeRowCount - allPlaces.length));
+  const places = takeFirst(allPlaces, freeRowCount - buoys.length);
   return { coordinates: parseCoordinates(query), saved, places, buoys };
 }
 

@@ -9,10 +9,12 @@ const SAVED: Subject[] = [
   { kind: 'spot', lat: 39.6, lon: -9.1, name: 'Nazaré' },
   { kind: 'buoy', id: '46042', name: 'Monterey' },
   { kind: 'spot', lat: -37.03, lon: 174.66, name: 'Manukau Harbour by the Cornwallis wharf' },
+  { kind: 'spot', lat: 31.5, lon: -135.08, name: 'North Pacific Ocean' },
 ];
 const RECENT: Subject[] = [
   { kind: 'buoy', id: '46026', name: 'San Francisco' },
   { kind: 'spot', lat: 37.48, lon: -122.51, name: 'Off Half Moon Bay' },
+  { kind: 'spot', lat: 40.2, lon: -150.31, name: 'North Pacific Ocean' },
 ];
 
 async function launchWithSubjects(app: App, options?: LaunchOptions) {
@@ -21,7 +23,7 @@ async function launchWithSubjects(app: App, options?: LaunchOptions) {
     { saved: SAVED, recent: RECENT },
   );
   await app.launch('/search', options);
-  await expect(app.page.getByText('The Lane')).toBeVisible();
+  await expect(app.page.getByRole('button', { name: /^The Lane/ })).toBeVisible();
 }
 
 async function launchWithForecasts(app: App) {
@@ -59,12 +61,14 @@ defineModalScreenshot('search-saved-unavailable', async (app) => {
 
 for (const [name, query, expectedText] of [
   ['search-results', 'monte', 'Places'],
+  ['search-islands', 'canar', 'Islands · Spain'],
+  ['search-saved-match', 'ocean b', 'Places'],
   ['search-coordinates', '36 57.1N 122 01.5W', 'Coordinates'],
   ['search-invalid-coordinates', '-122.03, 36.95', 'Check those coordinates'],
   ['search-no-results', 'Steamer Lane', 'No results for “Steamer Lane”'],
 ] as const) {
   defineModalScreenshot(name, async (app) => {
-    await app.launch('/search');
+    await launchWithSubjects(app);
     await app.page.getByRole('searchbox').fill(query);
     await expect(app.page.getByText(expectedText, { exact: true })).toBeVisible();
   });

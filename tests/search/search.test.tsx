@@ -8,7 +8,7 @@ import { advanceTime, launchApp } from '../support/launchApp';
 
 const MONTEREY_BOUNDS = { west: -123, south: 36, east: -121, north: 38 };
 
-const getField = () => screen.getByLabelText('Town, buoy or coordinates');
+const getField = () => screen.getByLabelText('Place, buoy or coordinates');
 
 async function openSearch(phone = createFakePhone(), camera = { lat: 36.8, lon: -122, zoom: 8 }) {
   phone.api.setHandler('GET /buoys', () => ({ buoys: [createBuoy()] }));
@@ -103,6 +103,25 @@ describe('results', () => {
     expect(screen.getByRole('button', { name: /^Dad’s salmon hole/ })).toBeOnTheScreen();
   });
 
+  test('a row leaves the list when the query no longer matches it', async () => {
+    await openSearch();
+    await typeQuery('san franc');
+
+    await typeQuery('taveuni');
+
+    expect(screen.getByRole('button', { name: 'Taveuni, Island · Fiji' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^San Francisco/ })).not.toBeOnTheScreen();
+  });
+
+  test('a screen reader cannot reach the saved list behind the results', async () => {
+    await storeSubjects([CANYON]);
+    await openSearch();
+
+    await typeQuery('taveuni');
+
+    expect(screen.queryByRole('heading', { name: 'Saved' })).not.toBeOnTheScreen();
+  });
+
   test('invalid coordinates get their reason', async () => {
     await openSearch();
 
@@ -139,6 +158,17 @@ describe('opening', () => {
 
     expect(await screen.findByLabelText(/^Wave height, 1.8 meters/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Santa Cruz' })).toBeOnTheScreen();
+  });
+
+  test('a large island zooms the map out, and its spot takes the name of a town', async () => {
+    const phone = await openSearch();
+    await typeQuery('sardinia');
+
+    await pressReturn();
+
+    const move = phone.mapPage.messages.find((message) => message.type === 'moveCamera');
+    expect(move?.zoom).toBeLessThan(7);
+    expect(await screen.findByRole('heading', { name: /^Off / })).toBeOnTheScreen();
   });
 
   test('the sheet replaces Search, so that closing it returns to the map', async () => {

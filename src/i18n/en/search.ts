@@ -1,9 +1,17 @@
 export const search = {
   title: 'Search',
-  placeholder: 'Town, buoy or coordinates',
+  placeholder: 'Place, buoy or coordinates',
   clear: 'Clear search',
   buoyKeyword: 'buoy',
   groups: { coordinates: 'Coordinates', places: 'Places', buoys: 'Buoys' },
+  placeKinds: {
+    island: 'Island',
+    islands: 'Islands',
+    cape: 'Cape',
+    region: 'Region',
+    sea: 'Body of water',
+    station: 'Tide station',
+  },
   openCoordinates: 'Show the waves at this point',
   invitation: {
     title: 'Your spots at a glance',
@@ -11,7 +19,7 @@ export const search = {
   },
   examples: {
     heading: 'Try searching for',
-    town: { query: 'Nazaré', description: 'Any coastal town' },
+    town: { query: 'Nazaré', description: 'A coastal town, island or sea' },
     buoy: { query: '46026', description: 'A buoy’s name or station ID' },
     coordinates: { query: '21.67 N, 158.06 W', description: 'Latitude and longitude' },
   },
@@ -26,7 +34,7 @@ export const search = {
     minutesOrSecondsOutOfRange: 'Minutes and seconds must be less than 60.',
     conflictingDirections: 'Use N or S for one number and E or W for the other, without signs.',
   },
-  placesUnavailable: 'Couldn’t load the list of towns',
+  placesUnavailable: 'Couldn’t load the list of places',
   buoysUnavailable: 'Buoys will show up here once Offing can connect.',
   openFailed: 'Couldn’t open that place. Try again.',
 } as const;

@@ -1,82 +1,120 @@
+import { range } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
+import type { Buoy } from '@/api/types';
 import { BuoyRow } from '@/buoys/components/BuoyRow';
 import { useFormatter } from '@/format/useFormatter';
+import type { Coordinates } from '@/geo/coordinates';
 import type { Place } from '@/places/placeIndex';
-import { SubjectList } from '@/saved/components/SubjectList';
+import { SubjectRow } from '@/saved/components/SubjectRow';
+import { getSubjectKey, type Subject } from '@/saved/subject';
 import { IconBadge } from '@/ui/IconBadge';
-import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { Section } from '@/ui/Section';
 
-import { toBuoyDestination, type Destination, type SearchResults } from '../searchResults';
+import type { SearchIndex } from '../hooks/useSearchIndex';
+import {
+  MAX_ROW_COUNT,
+  MAX_SAVED_COUNT,
+  toBuoyDestination,
+  type Destination,
+  type SearchResults,
+} from '../searchResults';
+import { PlaceRow } from './PlaceRow';
+import { ResultSection, type ResultRowProps, type Slot } from './ResultSection';
+
+const BLANK_PLACE: Place = {
+  kind: 'town',
+  name: ' ',
+  region: '',
+  country: ' ',
+  lat: 0,
+  lon: 0,
+  population: 0,
+  coastDistanceMeters: 0,
+  zoom: undefined,
+};
+
+function CoordinatesRow({ item: point, onOpen }: ResultRowProps<Coordinates>) {
+  const { t } = useTranslation();
+  const { formatCoordinates } = useFormatter();
+  return (
+    <ListRow
+      leading={<IconBadge icon="compass" />}
+      title={formatCoordinates(point)}
+      subtitle={t('search.openCoordinates')}
+      trailing={null}
+      onPress={() => onOpen({ kind: 'coordinates', point })}
+    />
+  );
+}
+
+function BuoyResultRow({ item: buoy, onOpen }: ResultRowProps<Buoy>) {
+  const { t } = useTranslation();
+  const station = t('buoys.station', { id: buoy.id });
+  return (
+    <BuoyRow
+      buoy={buoy}
+      detail={{ text: station, spoken: station }}
+      onPress={() => onOpen(toBuoyDestination(buoy))}
+    />
+  );
+}
+
+function SavedRow({ item, onOpen }: ResultRowProps<Subject>) {
+  return <SubjectRow subject={item} isSaved onOpen={onOpen} />;
+}
+
+/** Keyed by position, so that a keystroke updates the mounted rows. */
+function createSlots<Item>(items: Item[], slotCount: number, placeholder?: Item): Slot<Item>[] {
+  return range(slotCount).map((index) => ({ key: index, item: items[index], placeholder }));
+}
+
+/** Keyed by subject, since each of these rows has its own forecast. */
+function createSavedSlots(matches: Subject[], allSaved: readonly Subject[]): Slot<Subject>[] {
+  return [...new Set([...matches, ...allSaved])].map((subject) => ({
+    key: getSubjectKey(subject),
+    item: matches.includes(subject) ? subject : undefined,
+    placeholder: allSaved.indexOf(subject) < MAX_SAVED_COUNT ? subject : undefined,
+  }));
+}
 
 interface ResultGroupsProps {
+  index: SearchIndex;
   results: SearchResults;
   onOpen: (destination: Destination) => void;
 }
 
-function formatRegion({ region, country }: Place): string {
-  return region === '' || region === country ? country : `${region}, ${country}`;
-}
-
-/** Rows are keyed by position, so that a keystroke updates them instead of remounting them. */
-export function ResultGroups({ results, onOpen }: ResultGroupsProps) {
+export function ResultGroups({ index, results, onOpen }: ResultGroupsProps) {
   const { t } = useTranslation();
-  const { formatCoordinates } = useFormatter();
   const { coordinates, saved, places, buoys } = results;
+  const points = coordinates?.kind === 'valid' ? [coordinates.point] : [];
 
   return (
     <>
-      {coordinates?.kind === 'valid' && (
-        <Section title={t('search.groups.coordinates')}>
-          <ListGroup>
-            <ListRow
-              leading={<IconBadge icon="compass" />}
-              title={formatCoordinates(coordinates.point)}
-              subtitle={t('search.openCoordinates')}
-              onPress={() => onOpen({ kind: 'coordinates', point: coordinates.point })}
-            />
-          </ListGroup>
-        </Section>
-      )}
-      {saved.length > 0 && (
-        <Section title={t('saved.heading')}>
-          <SubjectList subjects={saved} isSaved onOpen={onOpen} />
-        </Section>
-      )}
-      {places.length > 0 && (
-        <Section title={t('search.groups.places')}>
-          <ListGroup>
-            {places.map((place, index) => (
-              <ListRow
-                key={index}
-                leading={<IconBadge icon="place" />}
-                title={place.name}
-                subtitle={formatRegion(place)}
-                onPress={() => onOpen({ kind: 'place', place })}
-              />
-            ))}
-          </ListGroup>
-        </Section>
-      )}
-      {buoys.length > 0 && (
-        <Section title={t('search.groups.buoys')}>
-          <ListGroup>
-            {buoys.map((buoy, index) => {
-              const station = t('buoys.station', { id: buoy.id });
-              return (
-                <BuoyRow
-                  key={index}
-                  buoy={buoy}
-                  detail={{ text: station, spoken: station }}
-                  onPress={() => onOpen(toBuoyDestination(buoy))}
-                />
-              );
-            })}
-          </ListGroup>
-        </Section>
-      )}
+      <ResultSection
+        title={t('search.groups.coordinates')}
+        slots={createSlots(points, 1, BLANK_PLACE)}
+        Row={CoordinatesRow}
+        onOpen={onOpen}
+      />
+      <ResultSection
+        title={t('saved.heading')}
+        slots={createSavedSlots(saved, index.saved)}
+        Row={SavedRow}
+        onOpen={onOpen}
+      />
+      <ResultSection
+        title={t('search.groups.places')}
+        slots={createSlots(places, MAX_ROW_COUNT, BLANK_PLACE)}
+        Row={PlaceRow}
+        onOpen={onOpen}
+      />
+      <ResultSection
+        title={t('search.groups.buoys')}
+        slots={createSlots(buoys, MAX_ROW_COUNT, index.buoys?.[0])}
+        Row={BuoyResultRow}
+        onOpen={onOpen}
+      />
     </>
   );
 }

@@ -7,22 +7,24 @@ import { IconButton } from '@/ui/IconButton';
 import { useTextStyle } from '@/ui/Text';
 import { createThemedStyles, ROUND_RADIUS, SCREEN_MARGIN, usePalette } from '@/ui/theme';
 
+import { useQueryText } from '../queryText';
+
 const MAX_QUERY_LENGTH = 80;
 
 interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
-  value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField(props: SearchFieldProps) {
+export function SearchField({ onChangeText, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { secondaryText } = usePalette();
   const { fontSize } = useTextStyle('headline', 1.25);
+  const text = useQueryText();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   function clearText() {
-    props.onChangeText('');
+    onChangeText('');
     inputRef.current?.focus();
   }
 
@@ -30,6 +32,8 @@ export function SearchField(props: SearchFieldProps) {
     <View style={styles.field}>
       <TextInput
         ref={inputRef}
+        value={text}
+        onChangeText={onChangeText}
         role="searchbox"
         aria-label={t('search.placeholder')}
         placeholder={t('search.placeholder')}
@@ -42,21 +46,20 @@ export function SearchField(props: SearchFieldProps) {
         enterKeyHint="search"
         submitBehavior="submit"
         allowFontScaling={false}
-        style={[styles.input, props.value !== '' && styles.inputWithText, { fontSize }]}
+        style={[styles.input, text !== '' && styles.inputWithText, { fontSize }]}
         {...props}
       />
       <View style={styles.icon}>
         <Icon name="search" size={20} color="secondaryText" />
       </View>
-      {props.value !== '' && (
+      <View style={text === '' ? styles.hidden : styles.clearButton}>
         <IconButton
           icon={<Icon name="close" size={18} color="secondaryText" />}
           label={t('search.clear')}
           background={null}
-          style={styles.clearButton}
           onPress={clearText}
         />
-      )}
+      </View>
     </View>
   );
 }
@@ -76,5 +79,6 @@ const useStyles = createThemedStyles((palette) =>
     inputWithText: { paddingRight: 44 },
     icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
     clearButton: { position: 'absolute', right: 2 },
+    hidden: { display: 'none' },
   }),
 );

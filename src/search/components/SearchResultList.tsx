@@ -1,54 +1,24 @@
-import { useTranslation } from 'react-i18next';
-
-import { Notice } from '@/ui/Notice';
-import { SkeletonRows } from '@/ui/SkeletonRows';
-import { StateMessage } from '@/ui/StateMessage';
+import { DecorativeBadges } from '@/ui/DecorativeBadges';
 
 import type { SearchIndex } from '../hooks/useSearchIndex';
-import { findResults, getFirstDestination, type Destination } from '../searchResults';
+import { useQueryText } from '../queryText';
+import { findResults, type Destination } from '../searchResults';
 import { ResultGroups } from './ResultGroups';
+import { SearchStatus } from './SearchStatus';
 
 interface SearchResultListProps {
-  query: string;
   index: SearchIndex;
   onOpen: (destination: Destination) => void;
 }
 
-/** The results for `query`, or the reason why there are none. */
-export function SearchResultList({ query, index, onOpen }: SearchResultListProps) {
-  const { t } = useTranslation();
+/** The results, or the reason why there are none. An empty query shows nothing. */
+export function SearchResultList({ index, onOpen }: SearchResultListProps) {
+  const query = useQueryText().trim();
   const results = findResults(index.sources, query);
-  const hasResults = getFirstDestination(results) !== undefined;
-
-  if (!hasResults && results.coordinates?.kind === 'invalid') {
-    return (
-      <StateMessage
-        icon="compass"
-        title={t('search.invalidCoordinates.title')}
-        message={t(`search.invalidCoordinates.${results.coordinates.reason}`)}
-      />
-    );
-  }
-
   return (
-    <>
-      <ResultGroups results={results} onOpen={onOpen} />
-      {index.placeStatus === 'pending' && !hasResults && <SkeletonRows rowCount={4} />}
-      {index.placeStatus === 'success' && !hasResults && (
-        <StateMessage
-          icon="search"
-          title={t('search.noResults.title', { query })}
-          message={t('search.noResults.message')}
-        />
-      )}
-      {index.placeStatus === 'error' && (
-        <StateMessage
-          icon="warning"
-          title={t('search.placesUnavailable')}
-          action={{ label: t('common.retry'), onPress: index.reloadPlaces }}
-        />
-      )}
-      {index.isBuoyListMissing && <Notice icon="offline" text={t('search.buoysUnavailable')} />}
-    </>
+    <DecorativeBadges>
+      <ResultGroups index={index} results={results} onOpen={onOpen} />
+      {query !== '' && <SearchStatus query={query} index={index} results={results} />}
+    </DecorativeBadges>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ForecastStatus } from '@/saved/components/ForecastStatus';
 import { RecentSection } from '@/saved/components/RecentSection';
@@ -9,6 +10,7 @@ import { IconBadge } from '@/ui/IconBadge';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
+import { CARD_GAP } from '@/ui/theme';
 
 import { SaveInvitation } from './SaveInvitation';
 
@@ -31,7 +33,7 @@ export function SearchStart({ onOpen, onChooseExample }: SearchStartProps) {
   const subjects = [...saved, ...recent];
 
   return (
-    <>
+    <View style={styles.sections}>
       <ForecastStatus subjects={subjects} />
       {saved.length > 0 ? <SavedSection subjects={saved} onOpen={onOpen} /> : <SaveInvitation />}
       {recent.length > 0 && <RecentSection subjects={recent} onOpen={onOpen} />}
@@ -50,6 +52,8 @@ export function SearchStart({ onOpen, onChooseExample }: SearchStartProps) {
           </ListGroup>
         </Section>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ sections: { gap: CARD_GAP } });

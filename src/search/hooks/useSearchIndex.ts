@@ -2,17 +2,21 @@ import { useQuery, type QueryStatus } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Buoy } from '@/api/types';
 import { getBuoyListQuery } from '@/buoys/buoyQueries';
 import { getCamera } from '@/map/mapStore';
 import { getGeography } from '@/places/geography';
 import { createTextMatcher } from '@/places/textMatcher';
 import { useServices } from '@/platform/services';
 import { useSavedSubjects } from '@/saved/savedStore';
+import type { Subject } from '@/saved/subject';
 
 import type { SearchSources } from '../searchResults';
 
 export interface SearchIndex {
   sources: SearchSources;
+  saved: readonly Subject[];
+  buoys: Buoy[] | undefined;
   /** Until it is 'success', `sources.findPlaces` finds nothing. */
   placeStatus: QueryStatus;
   reloadPlaces: () => void;
@@ -50,6 +54,8 @@ export function useSearchIndex(): SearchIndex {
   };
   return {
     sources,
+    saved,
+    buoys,
     placeStatus: status,
     reloadPlaces: () => void refetch(),
     isBuoyListMissing: isLoadingError,

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/ui/Notice';
+import { SkeletonRows } from '@/ui/SkeletonRows';
+import { StateMessage } from '@/ui/StateMessage';
+
+import type { SearchIndex } from '../hooks/useSearchIndex';
+import { getFirstDestination, type SearchResults } from '../searchResults';
+
+interface SearchStatusProps {
+  query: string;
+  index: SearchIndex;
+  results: SearchResults;
+}
+
+/** Says why `results` are empty or incomplete. */
+export function SearchStatus({ query, index, results }: SearchStatusProps) {
+  const { t } = useTranslation();
+  const hasResults = getFirstDestination(results) !== undefined;
+
+  if (!hasResults && results.coordinates?.kind === 'invalid') {
+    return (
+      <StateMessage
+        icon="compass"
+        title={t('search.invalidCoordinates.title')}
+        message={t(`search.invalidCoordinates.${results.coordinates.reason}`)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {index.placeStatus === 'pending' && !hasResults && <SkeletonRows rowCount={4} />}
+      {index.placeStatus === 'success' && !hasResults && (
+        <StateMessage
+          icon="search"
+          title={t('search.noResults.title', { query })}
+          message={t('search.noResults.message')}
+        />
+      )}
+      {index.placeStatus === 'error' && (
+        <StateMessage
+          icon="warning"
+          title={t('search.placesUnavailable')}
+          action={{ label: t('common.retry'), onPress: index.reloadPlaces }}
+        />
+      )}
+      {index.isBuoyListMissing && <Notice icon="offline" text={t('search.buoysUnavailable')} />}
+    </>
+  );
+}
