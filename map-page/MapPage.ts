@@ -1,6 +1,7 @@
 import type { Coordinates } from '@/geo/coordinates';
-import type { Camera, MapScene, PageRequestMessage } from '@/map/messages';
+import type { Camera, MapScene, PageRequestMessage, SnapshotRequest } from '@/map/messages';
 
+import type { Basemap } from './basemap/Basemap';
 import { postToApp } from './bridge';
 import { moveCamera, revealPoint } from './camera';
 import { getVisibleBounds } from './globe/bounds';
@@ -16,7 +17,9 @@ const CONTEXT_RESTORE_DELAY_MS = 500;
 /** Carries out the app's messages on the visible map. */
 export class MapPage {
   private view: MapView | null = null;
+  private pendingMove: { point: Coordinates; zoom: number } | null = null;
   private pendingRevealPoint: Coordinates | null = null;
+  private snapshotQueue: Promise<unknown> = Promise.resolve();
   private readonly decoder = new TextureDecoder({
     onDecoded: (fields) => this.view?.setFields(fields),
     onInvalid: (id) => postToApp({ type: 'texturesInvalid', id }),
@@ -37,16 +40,14 @@ export class MapPage {
   }
 
   moveCamera(point: Coordinates, zoom: number): void {
+    this.pendingMove = { point, zoom };
     this.pendingRevealPoint = null;
-    if (this.view) moveCamera(this.view.basemap, this.scene, point, zoom);
+    this.runCameraCommands();
   }
 
-  /** Waits for a running move, since panning would stop a flight at the wrong zoom. */
   revealPoint(point: Coordinates): void {
-    if (!this.view) return;
-    const { basemap } = this.view;
-    this.pendingRevealPoint = basemap.map.isMoving() ? point : null;
-    if (!this.pendingRevealPoint) revealPoint(basemap, this.scene, point);
+    this.pendingRevealPoint = point;
+    this.runCameraCommands();
   }
 
   async answerRequest(request: PageRequestMessage): Promise<void> {
@@ -58,12 +59,35 @@ export class MapPage {
     }
   }
 
+  /** Commands stay pending while the view is loading or being replaced. */
+  private runCameraCommands(): void {
+    const basemap = this.view?.basemap;
+    if (!basemap?.isStyleLoaded) return;
+
+    const move = this.pendingMove;
+    this.pendingMove = null;
+    if (move) moveCamera(basemap, this.scene, move.point, move.zoom);
+
+    // Waits for a running move, since panning would stop a flight at the wrong zoom.
+    const point = this.pendingRevealPoint;
+    if (!point || basemap.map.isMoving()) return;
+    this.pendingRevealPoint = null;
+    revealPoint(basemap, this.scene, point);
+  }
+
   private async createOutput({ name, input }: PageRequestMessage) {
-    if (name === 'snapshot') {
-      return renderSnapshot(input, this.scene, await this.decoder.decode(input.textures));
-    }
+    if (name === 'snapshot') return this.queueSnapshot(input);
     const fields = await this.decoder.waitForFields();
     return fields && sampleFields(fields, input);
+  }
+
+  /** One at a time: past its limit of WebGL contexts, the browser drops the visible map's. */
+  private queueSnapshot(request: SnapshotRequest): Promise<string> {
+    const snapshot = this.snapshotQueue.then(async () =>
+      renderSnapshot(request, this.scene, await this.decoder.decode(request.textures)),
+    );
+    this.snapshotQueue = snapshot.catch(() => undefined);
+    return snapshot;
   }
 
   private openView(camera: Camera, failureType: 'webglUnavailable' | 'contextLost'): void {
@@ -85,22 +109,22 @@ export class MapPage {
     }
     this.view = view;
     view.setFields(this.decoder.fields);
-    // The event does not bubble, so it is captured for all three canvases.
-    container.addEventListener('webglcontextlost', () => this.replaceView(view), true);
+    view.onContextLost(() => this.replaceView(view));
+    view.basemap.map.once('style.load', () => this.listenToCamera(view.basemap));
+    listenToTaps(view.basemap, postToApp);
+  }
 
-    const { basemap } = view;
-    const postCamera = () =>
+  private listenToCamera(basemap: Basemap): void {
+    const handleMoveEnd = () => {
       postToApp({
         type: 'cameraChanged',
         camera: basemap.getCamera(),
         bounds: getVisibleBounds(basemap.getProjection()),
       });
-    basemap.map.on('moveend', () => {
-      postCamera();
-      if (this.pendingRevealPoint) this.revealPoint(this.pendingRevealPoint);
-    });
-    postCamera();
-    listenToTaps(basemap, postToApp);
+      this.runCameraCommands();
+    };
+    basemap.map.on('moveend', handleMoveEnd);
+    handleMoveEnd();
   }
 
   /** New canvases recover from a lost context whether or not the browser would restore it. */

@@ -64,6 +64,11 @@ export class MapView {
     this.requestFrame();
   }
 
+  onContextLost(listener: () => void): void {
+    // The event does not bubble, so it is captured for all three canvases.
+    this.options.container.addEventListener('webglcontextlost', listener, true);
+  }
+
   /** Draws the view onto `context`. WebGL keeps a frame only until the task ends, so it redraws. */
   copyTo(context: CanvasRenderingContext2D): void {
     const { map } = this.basemap;

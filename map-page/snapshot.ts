@@ -1,5 +1,3 @@
-import type { Map as MapLibreMap } from 'maplibre-gl';
-
 import type { MapScene, SnapshotRequest } from '@/map/messages';
 
 import { addEdgeMargin } from './basemap/edgeMargin';
@@ -40,7 +38,7 @@ export async function renderSnapshot(
       moveCamera(basemap, scene, camera, camera.zoom);
       addEdgeMargin(basemap);
     });
-    await waitUntilIdle(basemap.map);
+    await waitUntilIdle(view);
     view.setFields(fields);
 
     const canvas = document.createElement('canvas');
@@ -54,8 +52,9 @@ export async function renderSnapshot(
   }
 }
 
-/** Rejects when a tile fails, since the image would show sea in place of its land. */
-function waitUntilIdle(map: MapLibreMap): Promise<unknown> {
+/** Rejects when a tile or a canvas fails, since the image would lack its land or its sea. */
+function waitUntilIdle(view: MapView): Promise<unknown> {
+  const { map } = view.basemap;
   return new Promise((resolve, reject) => {
     const timeoutId = setTimeout(
       () => reject(new Error(`The snapshot map did not load in ${LOAD_TIMEOUT_MS} ms.`)),
@@ -63,6 +62,7 @@ function waitUntilIdle(map: MapLibreMap): Promise<unknown> {
     );
     map.once('remove', () => clearTimeout(timeoutId));
     map.once('error', ({ error }) => reject(error));
+    view.onContextLost(() => reject(new Error('The snapshot map lost a WebGL context.')));
     map.once('idle', resolve);
   });
 }

@@ -39,17 +39,17 @@ function resolveTap(basemap: Basemap, screenPoint: ScreenPoint): PageMessage | n
 
 /** Returns the nearest marker that is drawn under the tap or has the tap in its touch target. */
 function findMarker(map: MapLibreMap, tap: ScreenPoint): MapGeoJSONFeature | undefined {
-  const reach = TOUCH_TARGET_SIZE / 2;
+  const halfSize = TOUCH_TARGET_SIZE / 2;
   const getOffset = (feature: MapGeoJSONFeature) => {
     const { x, y } = map.project((feature.geometry as Point).coordinates as [number, number]);
     return { x: Math.abs(x - tap.x), y: Math.abs(y - tap.y) };
   };
-  const dots = queryLayers(map, ['buoyDots'], tap, reach, reach).filter((feature) => {
+  const dots = queryLayers(map, ['buoyDots'], tap, halfSize, halfSize).filter((feature) => {
     const { x, y } = getOffset(feature);
-    return x <= reach && y <= reach;
+    return x <= halfSize && y <= halfSize;
   });
-  const capsules = queryLayers(map, ['buoyCapsules', 'selectedMarker'], tap, 0, reach).filter(
-    (feature) => feature.properties.buoyId && getOffset(feature).y <= reach,
+  const capsules = queryLayers(map, ['buoyCapsules', 'selectedMarker'], tap, 0, halfSize).filter(
+    (feature) => feature.properties.buoyId && getOffset(feature).y <= halfSize,
   );
   const blobs = queryLayers(map, ['reportBlobs'], tap, 1, 1);
 

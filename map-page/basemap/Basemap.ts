@@ -22,7 +22,8 @@ const LABEL_FADE_DURATION_MS = 150;
 /** The MapLibre map: land, labels and markers over transparent water. It owns the camera. */
 export class Basemap {
   readonly map: MapLibreMap;
-  private isStyleLoaded = false;
+  /** The style sets the globe projection. Until it loads, the camera follows Mercator's rules. */
+  isStyleLoaded = false;
 
   constructor(
     container: HTMLElement,
@@ -53,7 +54,7 @@ export class Basemap {
       map.addImage(iconId, drawIcon(iconId, pixelRatio), { pixelRatio });
     });
     map.setStyle(this.createStyle());
-    map.once('style.load', () => this.handleStyleLoad(scene));
+    map.once('style.load', () => this.handleStyleLoad(camera, scene));
     map.on('zoomend', () => this.updateReports());
     container.ariaBusy = 'true';
     map.on('dataloading', () => (container.ariaBusy = 'true'));
@@ -76,8 +77,10 @@ export class Basemap {
     if (this.isStyleLoaded) this.applyChanges(previous);
   }
 
-  private handleStyleLoad(initialScene: MapScene): void {
+  private handleStyleLoad(initialCamera: Camera, initialScene: MapScene): void {
     this.isStyleLoaded = true;
+    // The Mercator projection moves a zoomed-out camera toward the equator.
+    this.map.jumpTo({ center: initialCamera, zoom: initialCamera.zoom });
     const getState = () => ({
       projection: this.getProjection(),
       colorScheme: this.scene.colorScheme,

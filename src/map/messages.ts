@@ -121,7 +121,7 @@ export type PageMessage =
   /** The first frame with these textures is on screen. */
   | { type: 'texturesDrawn'; id: string }
   | { type: 'texturesInvalid'; id: string }
-  /** Sent after `start` and at the end of every move. */
+  /** Sent when the map has loaded its style, and at the end of every move. */
   | { type: 'cameraChanged'; camera: Camera; bounds: BoundingBox }
   | { type: 'pointTapped'; point: Coordinates }
   | { type: 'buoyTapped'; id: string }

@@ -36,20 +36,26 @@ export class MapPageHarness {
 
   constructor(readonly page: Page) {}
 
-  async start(camera: Camera, scene: Partial<MapScene> = {}): Promise<void> {
+  /** `queuedMessages` follow `start` at once, like those that the app holds until the page is ready. */
+  async start(camera: Camera, scene: Partial<MapScene> = {}, queuedMessages: AppMessage[] = []) {
     const body = await (pageHtml ??= createMapPageHtml());
     await this.page.route(PAGE_URL, (route) => route.fulfill({ contentType: 'text/html', body }));
     await this.page.exposeFunction('postToHarness', (json: string) => this.receive(json));
     await this.page.addInitScript('window.ReactNativeWebView = { postMessage: postToHarness }');
     await this.page.goto(PAGE_URL);
     await this.takeMessage('ready');
-    await this.send({ type: 'start', camera, scene: { ...DEFAULT_SCENE, ...scene } });
+    await this.send(
+      { type: 'start', camera, scene: { ...DEFAULT_SCENE, ...scene } },
+      ...queuedMessages,
+    );
   }
 
-  async send(message: AppMessage): Promise<void> {
+  /** Delivers the messages in one task, so the page draws no frame between them. */
+  async send(...messages: AppMessage[]): Promise<void> {
     await this.page.evaluate(
-      (data) => window.dispatchEvent(new MessageEvent('message', { data })),
-      JSON.stringify(message),
+      (texts) =>
+        texts.forEach((data) => window.dispatchEvent(new MessageEvent('message', { data }))),
+      messages.map((message) => JSON.stringify(message)),
     );
   }
 

@@ -71,6 +71,27 @@ for (const isMotionReduced of [true, false]) {
   });
 }
 
+test('a small globe opens on its camera far from the equator', async ({ map }) => {
+  const camera = { lat: 55, lon: -30, zoom: 1 };
+
+  await map.start(camera);
+
+  expect((await map.takeMessage('cameraChanged')).camera).toEqual({
+    lat: expect.closeTo(55),
+    lon: expect.closeTo(-30),
+    zoom: expect.closeTo(1),
+  });
+});
+
+test('a moveCamera that precedes the style reaches its point', async ({ map }) => {
+  const point = { lat: 55, lon: -30 };
+
+  await map.start(OPEN_PACIFIC, {}, [{ type: 'moveCamera', point, zoom: 1 }]);
+  await map.takeMessage('cameraChanged');
+
+  expect(getDistanceMeters(await map.tapPoint(CENTER), point)).toBeLessThan(500);
+});
+
 test('revealPoint pans to a point under the sheet', async ({ map }) => {
   const point = { lat: 9.5, lon: -130 };
   await map.start(OPEN_PACIFIC, { insets: SHEET_INSETS });

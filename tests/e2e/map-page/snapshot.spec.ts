@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import type { SnapshotRequest } from '@/map/messages';
+import type { AppMessage, SnapshotRequest } from '@/map/messages';
 import { palettes } from '@/ui/palette';
 import { getHeightColor } from '@/waves/heightScale';
 
@@ -100,4 +100,32 @@ test('leaves the visible map where it is', async ({ map, page }) => {
 
   await expectColor(page, palettes.light.mapLand);
   expect(map.messages.map(({ type }) => type)).not.toContain('cameraChanged');
+});
+
+test('simultaneous requests leave the visible map its WebGL contexts', async ({ map, page }) => {
+  await map.start(OPEN_PACIFIC, { textures });
+  await map.takeMessage('texturesDrawn');
+  const visibleCanvas = await page.locator('canvas').first().elementHandle();
+  // Chromium allows 16 contexts, and each map takes 3.
+  const requests = Array.from({ length: 5 }, (_, requestId): AppMessage => ({
+    type: 'request',
+    requestId,
+    name: 'snapshot',
+    input: { ...request, width: 100, height: 100 },
+  }));
+
+  await map.send(...requests);
+  for (const _ of requests) await map.takeMessage('reply');
+
+  expect(await visibleCanvas?.evaluate((canvas) => canvas.isConnected)).toBe(true);
+});
+
+test('fails when its wave canvas loses the WebGL context', async ({ map, page }) => {
+  await map.start(OPEN_PACIFIC, { textures });
+  await map.takeMessage('texturesDrawn');
+  await page.evaluate(`new MutationObserver(([{ addedNodes: [container] }]) => {
+    container?.querySelector('canvas').getContext('webgl2').getExtension('WEBGL_lose_context').loseContext();
+  }).observe(document.body, { childList: true })`);
+
+  await expect(map.request('snapshot', request)).rejects.toThrow('lost a WebGL context');
 });
