@@ -19,14 +19,16 @@ export function connectPage(post: (text: string) => void, firstMessage: AppMessa
   queuedMessages = [];
 }
 
+/** Rejects pending requests, since the next page does not know them. */
 export function disconnectPage(): void {
   postToPage = null;
+  rejectPendingRequests('the page was closed');
 }
 
 /** Rejects pending requests, and every new request until a page connects. */
 export function markPageUnavailable(): void {
   isPageUnavailable = true;
-  replyListeners.forEach((_, requestId) => rejectRequest(requestId, UNAVAILABLE_MESSAGE));
+  rejectPendingRequests(UNAVAILABLE_MESSAGE);
 }
 
 /** Sends the message now, or when the page is ready. */
@@ -63,4 +65,8 @@ export function receiveReply(reply: Reply): void {
 
 function rejectRequest(requestId: number, message: string): void {
   receiveReply({ type: 'replyError', requestId, message });
+}
+
+function rejectPendingRequests(message: string): void {
+  replyListeners.forEach((_, requestId) => rejectRequest(requestId, message));
 }

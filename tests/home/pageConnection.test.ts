@@ -1,5 +1,6 @@
 import {
   connectPage,
+  disconnectPage,
   markPageUnavailable,
   receiveReply,
   requestFromPage,
@@ -41,4 +42,15 @@ test('requests are delivered again after a new page connects', async () => {
   connectReplyingPage();
 
   await expect(requestFromPage('sampleTextures', POINT)).resolves.toBeNull();
+});
+
+test('a pending request is rejected when its page disconnects', async () => {
+  jest.useFakeTimers();
+  connectSilentPage();
+  const request = requestFromPage('sampleTextures', POINT);
+
+  disconnectPage();
+  jest.runAllTimers();
+
+  await expect(request).rejects.toThrow('the page was closed');
 });
