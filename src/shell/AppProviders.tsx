@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 
 import { connectQueryManagers } from '@/api/connectivity';
 import { getQueryClient } from '@/api/queryClient';
@@ -14,6 +15,7 @@ import { SavedDataRefresher } from '@/saved/components/SavedDataRefresher';
 import { useSettings } from '@/settings/settingsStore';
 import { useAppColorScheme } from '@/settings/useAppColorScheme';
 import { ColorSchemeContext } from '@/ui/theme';
+import { useIsMotionReduced } from '@/ui/useIsMotionReduced';
 
 import { loadPersistedStores } from './persistedStores';
 
@@ -22,6 +24,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const services = useServices();
   const { appearance } = useSettings();
   const colorScheme = useAppColorScheme();
+  const isMotionReduced = useIsMotionReduced();
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
@@ -35,6 +38,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
 
   return (
     <GestureHandlerRootView>
+      {isMotionReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={getQueryClient(services)}>
           <ColorSchemeContext value={colorScheme}>

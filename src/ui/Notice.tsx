@@ -6,6 +6,7 @@ import type { Palette } from './palette';
 import { Text } from './Text';
 import { CHIP_RADIUS } from './theme';
 import { TintedSurface } from './TintedSurface';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   icon: IconName;
@@ -15,6 +16,7 @@ interface NoticeProps {
 
 /** A tinted line inside a sheet, such as a warning about the data below it. */
 export function Notice({ icon, text, color = 'warning' }: NoticeProps) {
+  useAnnouncement(text);
   return (
     <TintedSurface accessible role="alert" color={color} style={styles.notice}>
       <Icon name={icon} size={18} color={color} />

@@ -5,6 +5,7 @@ import {
   type NativeStackNavigationProp,
 } from 'expo-router';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { setCoveredFraction } from './presentation';
 
@@ -38,7 +39,17 @@ export function RouteFrame({ options, children }: RouteFrameProps) {
     if (isFocused) setCoveredFraction(coveredFraction);
   }, [isFocused, coveredFraction]);
 
-  return (
-    <IsFormSheetContext value={options.presentation === 'formSheet'}>{children}</IsFormSheetContext>
-  );
+  const isFormSheet = options.presentation === 'formSheet';
+  // Android leaves a sheet readable by TalkBack under another one that does not dim it.
+  const content =
+    isFormSheet && Platform.OS === 'android' ? (
+      <View collapsable={false} aria-hidden={!isFocused} style={styles.content}>
+        {children}
+      </View>
+    ) : (
+      children
+    );
+  return <IsFormSheetContext value={isFormSheet}>{content}</IsFormSheetContext>;
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

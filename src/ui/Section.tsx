@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface SectionHeadingProps {
   title: string;
@@ -12,6 +13,7 @@ interface SectionHeadingProps {
 }
 
 export function SectionHeading({ title, detail, error }: SectionHeadingProps) {
+  useAnnouncement(error);
   return (
     <View style={styles.heading}>
       <Text
@@ -24,7 +26,7 @@ export function SectionHeading({ title, detail, error }: SectionHeadingProps) {
         {title}
       </Text>
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="label" color="error" maxScale={1.6}>
+        <Text role="alert" variant="label" color="error" maxScale={1.6}>
           {error}
         </Text>
       )}

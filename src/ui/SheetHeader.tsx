@@ -73,12 +73,14 @@ export function SheetHeader({ title, subtitle, subtitleColor, actions }: SheetHe
 
 interface SheetSubtitleProps {
   text: string;
+  /** What a screen reader says, when `text` has an abbreviation. */
+  label?: string;
   color?: keyof Palette;
 }
 
-export function SheetSubtitle({ text, color = 'secondaryText' }: SheetSubtitleProps) {
+export function SheetSubtitle({ text, label, color = 'secondaryText' }: SheetSubtitleProps) {
   return (
-    <Text variant="caption" color={color} maxScale={1.5}>
+    <Text aria-label={label} variant="caption" color={color} maxScale={1.5}>
       {text}
     </Text>
   );

@@ -13,6 +13,8 @@ export const TILE_VERTICAL_PADDING = 10;
 
 interface StatTileProps {
   title: string;
+  /** What a screen reader says for `title`, when that has an abbreviation. */
+  spokenTitle?: string;
   titleColor?: keyof Palette;
   quantity: { value: string; unit: string; spoken: string };
   valueIcon?: ReactNode;
@@ -26,6 +28,7 @@ interface StatTileProps {
 
 export function StatTile({
   title,
+  spokenTitle = title,
   titleColor = 'secondaryText',
   quantity,
   valueIcon,
@@ -35,7 +38,7 @@ export function StatTile({
   onPress,
 }: StatTileProps) {
   const { lineHeight } = useTextStyle('caption');
-  const label = [title, quantity.spoken, spokenDetail].filter(Boolean).join(', ');
+  const label = [spokenTitle, quantity.spoken, spokenDetail].filter(Boolean).join(', ');
   const card = (
     <Card style={styles.card}>
       <Text variant="label" color={titleColor}>

@@ -5,6 +5,7 @@ import { IconBadge } from './IconBadge';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { useIsLargeText } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface StateMessageProps {
@@ -19,9 +20,9 @@ export function StateMessage({ icon, title, message, action }: StateMessageProps
   // Where space is short the icon gives way, so that the action stays inside a half sheet.
   const isCompact = useIsCompactWidth();
   const isLargeText = useIsLargeText();
+  useAnnouncement(title);
   return (
     <View
-      aria-live="polite"
       style={[
         styles.container,
         isCompact && styles.compactContainer,

@@ -18,6 +18,12 @@ test('shows the latest values with their age', async () => {
   expect(screen.getByText('1.8 m at 7 s')).toBeOnTheScreen();
 });
 
+test('a screen reader hears where the wind comes from', async () => {
+  await launchApp(createPhoneWithBuoys(), '/buoy/46026');
+
+  expect(await screen.findByLabelText(/from northwest, 320 degrees, gusts 27/i)).toBeOnTheScreen();
+});
+
 test('a link in lower case selects the buoy on the map', async () => {
   const phone = createPhoneWithBuoys([createBuoy({ id: 'LJPC1', name: 'La Jolla' })]);
   await launchApp(phone, '/buoy/ljpc1');
@@ -113,4 +119,12 @@ test('with nothing cached and no server, a retry loads the buoy', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('San Francisco')).toBeOnTheScreen();
+});
+
+test('a screen reader hears the unit of the distance', async () => {
+  const phone = createPhoneWithBuoys();
+  phone.permission = 'precise';
+  await launchApp(phone, '/buoy/46026');
+
+  expect(await screen.findByLabelText('Buoy 46026, 115 kilometers away')).toBeOnTheScreen();
 });

@@ -31,6 +31,13 @@ test('the water temperature names its buoy and distance', async () => {
   expect(await screen.findByLabelText(label, {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });
 
+test('a screen reader hears the unit of the nearest buoy’s distance', async () => {
+  await openSpot();
+
+  const label = /^Nearest buoy · 10 kilometers, /;
+  expect(await screen.findByLabelText(label, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
+
 test('a spot without a buoy in range says so', async () => {
   await openSpot({ lat: 20 });
 

@@ -54,6 +54,16 @@ test('playback shows every third hour and stops at the end', async () => {
   expect(screen.getByRole('button', { name: 'Play forecast' })).toBeOnTheScreen();
 });
 
+test('playing from the last hour starts again from now', async () => {
+  await openTimeline();
+  await stepForward(20);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Play forecast' }));
+  for (let index = 0; index < 6; index++) await advanceTime(100);
+
+  expect(screen.getByText('Valid Sat 15:00 UTC')).toBeOnTheScreen();
+});
+
 test('opening the timeline prefetches the next steps', async () => {
   const phone = await openTimeline();
 

@@ -9,6 +9,7 @@ import { useRecordRecent } from '@/saved/hooks/useRecordRecent';
 import { LoadError } from '@/ui/LoadError';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
+import { SheetSubtitle } from '@/ui/SheetHeader';
 import { StateMessage } from '@/ui/StateMessage';
 import { useBackToMapAction } from '@/ui/useBackToMapAction';
 
@@ -59,13 +60,17 @@ export function BuoyDetail({ id }: { id: string }) {
   }
 
   const timeZone = getTimeZone(buoy);
-  const distance = fix && formatDistance(getDistanceMeters(fix, buoy)).text;
+  const distance = fix && formatDistance(getDistanceMeters(fix, buoy));
+  const subtitle = distance ? (
+    <SheetSubtitle
+      text={`${station} · ${t('buoys.distanceAway', { distance: distance.text })}`}
+      label={`${station}, ${t('buoys.distanceAway', { distance: distance.spoken })}`}
+    />
+  ) : (
+    station
+  );
   return (
-    <Sheet
-      title={buoy.name}
-      subtitle={distance ? `${station} · ${t('buoys.distanceAway', { distance })}` : station}
-      actions={<BuoyActions buoy={buoy} />}
-    >
+    <Sheet title={buoy.name} subtitle={subtitle} actions={<BuoyActions buoy={buoy} />}>
       {cachedDataMessage && <Notice icon="offline" text={cachedDataMessage} />}
       <ObservationAge buoy={buoy} timeZone={timeZone} />
       <ObservationTiles observation={buoy.latestObservation} />

@@ -35,12 +35,14 @@ export function NearestBuoyTile({ point }: { point: Coordinates }) {
   }
 
   const { item: buoy, distanceMeters } = nearest;
+  const distance = formatDistance(distanceMeters);
   const staleAge = buoy.isStale ? formatAge(new Date(buoy.lastObsTime), now) : null;
   return (
     <StatTile
       title={t(`buoys.nearest.${isCompact ? 'shortTitleWithDistance' : 'titleWithDistance'}`, {
-        distance: formatDistance(distanceMeters).text,
+        distance: distance.text,
       })}
+      spokenTitle={t('buoys.nearest.titleWithDistance', { distance: distance.spoken })}
       quantity={formatHeight(buoy.latestObservation.wvht)}
       detail={
         <>

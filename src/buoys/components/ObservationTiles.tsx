@@ -34,6 +34,7 @@ export function ObservationTiles({ observation }: { observation: BuoyObservation
     if (gst === null) return origin;
     const speed = formatWindSpeed(gst)[form === 'text' ? 'value' : form];
     const gusts = t('buoys.detail.gusts', { speed });
+    if (form === 'spoken') return `${origin}, ${gusts}`;
     return isTileNarrow ? `${origin}\n${gusts}` : `${direction} · ${gusts}`;
   }
 

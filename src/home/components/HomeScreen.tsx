@@ -42,6 +42,7 @@ export function HomeScreen() {
   const hasForecast = timelineTimes.length > 1;
 
   const isSheetOpen = coveredFraction > 0;
+  const isMapCovered = coveredFraction > HALF_DETENT;
   const headerTop = safeArea.top + HEADER_MARGIN;
   const panelBottom = Math.max(safeArea.bottom, CARD_GAP);
   const panelTop = panelBottom + panelHeight;
@@ -72,14 +73,14 @@ export function HomeScreen() {
         onUnavailable={() => setIsMapAvailable(false)}
       />
       <StatusBarScrim />
-      <Animated.View style={[styles.controls, controlsStyle]}>
+      <Animated.View aria-hidden={isMapCovered} style={[styles.controls, controlsStyle]}>
         <MapControls
           timeline={{ isOn: isTimelineOpen, isDisabled: !hasForecast, onToggle: toggleTimeline }}
           isAboveSheet={isSheetOpen}
           canShare={waveLayer.layer !== null}
         />
       </Animated.View>
-      {coveredFraction <= HALF_DETENT && (
+      {!isMapCovered && (
         <View style={[styles.overlay, { top: headerTop }]}>
           <MapHeader waveLayer={waveLayer} />
           <ToastView />

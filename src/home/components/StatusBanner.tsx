@@ -6,6 +6,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { CARD_GAP, TOUCH_TARGET_SIZE, usePalette } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 import type { WaveLayerState } from '@/waves/hooks/useWaveLayer';
 
@@ -17,9 +18,10 @@ export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
   const isCompact = useIsCompactWidth();
   const isRetrying = useIsOnline() && waveLayer.currentGridQuery.isFetching;
   const { warning } = usePalette();
+  useAnnouncement(status?.text);
 
   return (
-    <View aria-live="polite" style={[styles.banners, isCompact && styles.compactBanners]}>
+    <View style={[styles.banners, isCompact && styles.compactBanners]}>
       {status && (
         <Touchable label={status.text} hitSlop={6} onPress={waveLayer.retry}>
           <FloatingSurface style={styles.banner}>

@@ -10,6 +10,7 @@ import { IconButton } from '@/ui/IconButton';
 import { SheetHeader } from '@/ui/SheetHeader';
 import { SkeletonRows } from '@/ui/SkeletonRows';
 import { StateMessage } from '@/ui/StateMessage';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { LOGBOOK_QUERY_KEY } from '../database';
 import { exportLogbook } from '../exportLogbook';
@@ -41,6 +42,7 @@ export function LogbookScreen() {
   const errorMessage =
     (deletion.hasFailed && t('logbook.delete.failed')) ||
     (csvExport.isError && t('logbook.exportFailed'));
+  useAnnouncement(errorMessage || undefined);
 
   function renderEmptyState() {
     if (hasReadFailed) {

@@ -98,13 +98,16 @@ export function MapView({ scene, onEvent, onUnavailable }: MapViewProps) {
       style={styles.map}
     >
       {html !== undefined && (
-        <WebPage
-          key={pageKey}
-          ref={pageRef}
-          html={html}
-          onMessage={handleMessage}
-          onProcessTerminated={restartPage}
-        />
+        // TalkBack would otherwise also stop on the page and its canvas.
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <WebPage
+            key={pageKey}
+            ref={pageRef}
+            html={html}
+            onMessage={handleMessage}
+            onProcessTerminated={restartPage}
+          />
+        </View>
       )}
     </View>
   );

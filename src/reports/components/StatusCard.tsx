@@ -7,6 +7,7 @@ import type { IconName } from '@/ui/icons';
 import type { Palette } from '@/ui/palette';
 import { Text } from '@/ui/Text';
 import { TOUCH_TARGET_SIZE, useIsLargeText } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 interface StatusCardProps {
   icon: IconName;
@@ -18,8 +19,9 @@ interface StatusCardProps {
 
 /** A state and what it means, among other cards. */
 export function StatusCard({ icon, color, title, message, action }: StatusCardProps) {
+  useAnnouncement(`${title}. ${message}`);
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <Card style={styles.card}>
       <View accessible style={styles.row}>
         {!useIsLargeText() && <IconBadge icon={icon} color={color} />}
         <View style={styles.texts}>

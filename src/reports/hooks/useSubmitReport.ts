@@ -2,7 +2,6 @@ import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import type { LogEntry } from '@/logbook/logEntry';
 import { submitEntry, type Submission, type SubmitResult } from '@/logbook/submitEntry';
@@ -36,7 +35,6 @@ export function useSubmitReport(replacedEntry: LogEntry | null) {
 
   function showError(error: SubmitError) {
     playErrorHaptic();
-    AccessibilityInfo.announceForAccessibility(t(`reports.refusal.${error}`));
     setState({ status: 'editing', error });
   }
 

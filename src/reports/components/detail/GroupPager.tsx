@@ -6,11 +6,14 @@ import { Card } from '@/ui/Card';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 /** Steps through the reports of one blob or one spot, newest first. */
 export function GroupPager({ id, groupIds }: { id: string; groupIds: readonly string[] }) {
   const { t } = useTranslation();
   const index = groupIds.indexOf(id);
+  const position = t('reports.detail.position', { position: index + 1, total: groupIds.length });
+  useAnnouncement(position);
 
   function getStepProps(targetId: string | undefined) {
     return {
@@ -31,8 +34,8 @@ export function GroupPager({ id, groupIds }: { id: string; groupIds: readonly st
         label={t('reports.detail.newer')}
         {...getStepProps(groupIds[index - 1])}
       />
-      <Text aria-live="polite" weight="600" maxScale={1.4} style={styles.position}>
-        {t('reports.detail.position', { position: index + 1, total: groupIds.length })}
+      <Text weight="600" maxScale={1.4} style={styles.position}>
+        {position}
       </Text>
       <IconButton
         icon="chevron"

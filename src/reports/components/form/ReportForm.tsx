@@ -7,6 +7,7 @@ import type { LogEntry } from '@/logbook/logEntry';
 import { playErrorHaptic } from '@/ui/haptics';
 import { SheetHeader } from '@/ui/SheetHeader';
 import { CARD_GAP, SCREEN_MARGIN } from '@/ui/theme';
+import { useIsMotionReduced } from '@/ui/useIsMotionReduced';
 
 import { CROWDS, SHAPES, SIZES, SURFACES } from '../../descriptors';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
@@ -31,13 +32,17 @@ export function ReportForm({ replacedEntry }: { replacedEntry: LogEntry | null }
   const { progress, findFreshFix } = useReportFix();
   const { state, submitReport, clearError } = useSubmitReport(replacedEntry);
   const statusLine = useFixStatusLine(progress);
+  const isMotionReduced = useIsMotionReduced();
   const scrollView = useRef<ScrollViewInstance>(null);
   // The size is revealed together with the location card above it.
   const fieldOffsets = useRef({ size: 0, surface: 0, note: 0 });
   const [isNoteFocused, setIsNoteFocused] = useState(false);
 
   function scrollToField(name: FieldName) {
-    scrollView.current?.scrollTo({ y: Math.max(0, fieldOffsets.current[name] - CARD_GAP) });
+    scrollView.current?.scrollTo({
+      y: Math.max(0, fieldOffsets.current[name] - CARD_GAP),
+      animated: !isMotionReduced,
+    });
   }
 
   function revealProblem(name: FieldName) {
