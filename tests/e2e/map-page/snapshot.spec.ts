@@ -115,7 +115,7 @@ test('simultaneous requests leave the visible map its WebGL contexts', async ({ 
   }));
 
   await map.send(...requests);
-  for (const _ of requests) await map.takeMessage('reply');
+  await Promise.all(requests.map(() => map.takeMessage('reply')));
 
   expect(await visibleCanvas?.evaluate((canvas) => canvas.isConnected)).toBe(true);
 });
