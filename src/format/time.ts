@@ -12,11 +12,16 @@ export function formatHour(date: Date, uses24HourClock: boolean): string {
   return hasMinutes ? formatTime(date, uses24HourClock) : lightFormat(date, 'h a');
 }
 
-/** The time, preceded by the date when it is not today. */
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
+/** The time, preceded by the date when it is not today. A line can break only between the two. */
 export function formatTimestamp(date: Date, now: Date, uses24HourClock: boolean): string {
-  const time = formatTime(date, uses24HourClock);
+  const time = preventWrapping(formatTime(date, uses24HourClock));
   if (isSameDay(date, now)) return time;
-  return `${format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy')}, ${time}`;
+  const day = format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy');
+  return `${preventWrapping(day)}, ${time}`;
 }
 
 /** "14:00" in UTC. */

@@ -21,6 +21,7 @@ export function ChartCursor({ column: { left, width }, hasTideLane }: ChartCurso
       <View style={[styles.segment, { height: WAVE_LANE_HEIGHT }]} />
       <View style={[styles.segment, { height: WIND_LANE_HEIGHT }]} />
       {hasTideLane && <View style={[styles.segment, { height: TIDE_LANE_HEIGHT }]} />}
+      <View style={styles.axisMarker} />
     </View>
   );
 }
@@ -28,9 +29,12 @@ export function ChartCursor({ column: { left, width }, hasTideLane }: ChartCurso
 const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
     cursor: { position: 'absolute', left: 0, top: 0 },
+    axisMarker: { height: 3, marginTop: 1, borderRadius: 1.5, backgroundColor: palette.accent },
     segment: {
       marginTop: LANE_HEADING_HEIGHT,
       borderRadius: 4,
+      borderWidth: 1,
+      borderColor: palette.chartCursor,
       backgroundColor: palette.chartCursor,
     },
   }),
