@@ -8,6 +8,8 @@ import { getMatchQuality, matchesEveryWord, MatchQuality } from './searchText';
 const RESULT_COUNT = 20;
 /** Stands in for smaller and unknown populations. */
 const MIN_POPULATION = 500;
+/** A row shows the real name, so a partly typed alternate name of a smaller place looks wrong. */
+const MIN_WELL_KNOWN_POPULATION = 100_000;
 
 // One point of score is worth a tenfold population.
 const SCORE_BY_MATCH_QUALITY = [-Infinity, 0, 1, 2.5];
@@ -80,6 +82,9 @@ function findMatches(
 function mergeAlternateMatches(realMatches: Match[], alternateMatches: Match[]): Match[] {
   const matches = [...realMatches];
   for (const match of alternateMatches) {
+    const isObscure =
+      match.quality !== MatchQuality.exact && match.record.population < MIN_WELL_KNOWN_POPULATION;
+    if (isObscure && realMatches.length > 0) continue;
     const lastRival = realMatches.findLast(({ quality }) => quality >= match.quality);
     const score = Math.min(match.score - ALTERNATE_NAME_PENALTY, lastRival?.score ?? Infinity);
     addMatch(matches, { ...match, score });

@@ -69,6 +69,15 @@ test.each([
   expect(searchPlaces(query)[0]).toMatchObject(expected);
 });
 
+test('a partly typed alternate name lists a city, and not a small town', () => {
+  const names = ['napol', 'ocean b']
+    .flatMap((query) => searchPlaces(query))
+    .map(({ name }) => name);
+  expect(names).toContain('Naples');
+  // Belmar was once called Ocean Beach.
+  expect(names).not.toContain('Belmar');
+});
+
 test('an island is listed once, without the shore points that carry its name', () => {
   expect(searchPlaces('taveuni')).toHaveLength(1);
 });
