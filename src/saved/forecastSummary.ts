@@ -4,7 +4,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { GridCell } from '@/api/types';
 import { getPeakHeights, getStepTime, getUpcomingSteps } from '@/forecast/forecastSteps';
 
-const MAX_BAR_COUNT = 10;
+export const MAX_BAR_COUNT = 10;
 
 export interface ForecastSummary {
   currentStep: GridCell;

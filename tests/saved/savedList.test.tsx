@@ -78,6 +78,16 @@ describe('rows', () => {
     expect(await screen.findByText('No wave data here')).toBeOnTheScreen();
   });
 
+  test('offline without a stored forecast, a notice says why the rows are empty', async () => {
+    const phone = createPhone();
+    phone.setOnline(false);
+    await storeSubjects([CANYON]);
+    await launchApp(phone, '/search');
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Offline – forecasts need a connection')).toBeOnTheScreen();
+  });
+
   test('Try again loads the forecasts after the server was unreachable', async () => {
     const phone = createPhone();
     phone.api.isReachable = false;

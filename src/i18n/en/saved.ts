@@ -21,5 +21,6 @@ export const saved = {
     noCoverage: 'No wave data here',
     expired: 'Forecast out of date',
   },
+  offline: 'Offline – forecasts need a connection',
   noReading: 'No reading',
 } as const;

@@ -25,12 +25,12 @@ export const search = {
   },
   noResults: {
     title: 'No results for “{{query}}”',
-    message: 'Try the nearest coastal town. Or tap the water on the map, then save and name it.',
+    message: 'Try a nearby town, or tap the water on the map and save that spot.',
   },
   invalidCoordinates: {
     title: 'Check those coordinates',
-    latitudeOutOfRange: 'Latitude comes first, and runs from 90° S to 90° N.',
-    longitudeOutOfRange: 'Longitude runs from 180° W to 180° E.',
+    latitudeOutOfRange: 'Latitude comes first, and runs from 90°\u00a0S to 90°\u00a0N.',
+    longitudeOutOfRange: 'Longitude runs from 180°\u00a0W to 180°\u00a0E.',
     minutesOrSecondsOutOfRange: 'Minutes and seconds must be less than 60.',
     conflictingDirections: 'Use N or S for one number and E or W for the other, without signs.',
   },

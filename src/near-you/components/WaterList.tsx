@@ -5,6 +5,7 @@ import { useFormatter } from '@/format/useFormatter';
 import type { Ranked } from '@/geo/coordinates';
 import type { Water } from '@/places/nearestWaters';
 import { useServices } from '@/platform/services';
+import { preventBreaksInPhrases } from '@/ui/lineBreaks';
 import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
 import { Section } from '@/ui/Section';
@@ -30,7 +31,9 @@ export function WaterList({ waters }: { waters: Ranked<Water>[] }) {
         <Notice
           icon="land"
           color="accent"
-          text={t('nearYou.farFromCoast', { distance: formatDistance(nearestMeters).text })}
+          text={t('nearYou.farFromCoast', {
+            distance: preventBreaksInPhrases(formatDistance(nearestMeters).text),
+          })}
         />
       )}
       {cellQueries.some(({ isError }) => isError) && <CachedHeightsNotice />}

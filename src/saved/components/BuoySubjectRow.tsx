@@ -16,7 +16,7 @@ import { ConditionsRow, type SubjectRowProps } from './ConditionsRow';
 function SavedBuoyRow({ buoy, ...props }: SubjectRowProps & { buoy: Buoy }) {
   const { t } = useTranslation();
   const { formatAge, formatHeight } = useFormatter();
-  const { summary } = useForecastSummary(buoy);
+  const { status, summary } = useForecastSummary(buoy);
   const age = formatAge(new Date(buoy.lastObsTime), useNow());
   const { wvht } = buoy.latestObservation;
   const spokenReading = buoy.isStale ? t('buoys.stale') : formatHeight(wvht).spoken;
@@ -34,6 +34,7 @@ function SavedBuoyRow({ buoy, ...props }: SubjectRowProps & { buoy: Buoy }) {
         )
       }
       summary={summary}
+      isLoading={status === 'loading'}
     />
   );
 }
@@ -47,7 +48,14 @@ export function BuoySubjectRow(props: SubjectRowProps<BuoySubject>) {
   if (!buoy) {
     const text = isPending ? station : `${station} · ${t('saved.noReading')}`;
     const badge = isPending ? <HeightBadgeSkeleton /> : <HeightBadge meters={null} />;
-    return <ConditionsRow {...props} detail={{ text, spoken: text }} badge={badge} />;
+    return (
+      <ConditionsRow
+        {...props}
+        detail={{ text, spoken: text }}
+        badge={badge}
+        isLoading={isPending}
+      />
+    );
   }
   if (props.isSaved) return <SavedBuoyRow {...props} buoy={buoy} />;
   return (

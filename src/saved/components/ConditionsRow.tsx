@@ -8,11 +8,13 @@ import { useFormatter } from '@/format/useFormatter';
 import { IconBadge } from '@/ui/IconBadge';
 import { ListRow } from '@/ui/ListRow';
 
-import type { ForecastSummary } from '../forecastSummary';
+import { MAX_BAR_COUNT, type ForecastSummary } from '../forecastSummary';
 import { useNamesakePosition } from '../hooks/useNamesakePosition';
 import type { Subject } from '../subject';
 import { SavedBadge } from './SavedBadge';
 import { Sparkline } from './Sparkline';
+
+const LOADING_HEIGHTS = Array.from({ length: MAX_BAR_COUNT }, () => null);
 
 export interface SubjectRowProps<RowSubject = Subject> {
   subject: RowSubject;
@@ -26,6 +28,8 @@ interface ConditionsRowProps extends SubjectRowProps {
   openWaterLabel?: Phrase | null;
   badge: ReactNode;
   summary?: ForecastSummary;
+  /** Keeps the sparkline's room, so that the title does not wrap anew when it arrives. */
+  isLoading?: boolean;
 }
 
 /** The layout that the rows of spots and buoys share. */
@@ -36,6 +40,7 @@ export function ConditionsRow({
   openWaterLabel,
   badge,
   summary,
+  isLoading,
   onPress,
 }: ConditionsRowProps) {
   const { t } = useTranslation();
@@ -65,6 +70,7 @@ export function ConditionsRow({
       trailing={
         <View style={styles.trailing}>
           {peakHeights && <Sparkline heights={peakHeights} />}
+          {isSaved && isLoading && <Sparkline heights={LOADING_HEIGHTS} />}
           {badge}
         </View>
       }

@@ -40,8 +40,12 @@ export function EditableSubjectRow({ subject }: { subject: Subject }) {
 
   return (
     <View style={styles.row}>
-      {showsBadge && <SavedBadge kind={subject.kind} />}
-      <View style={[styles.field, showsBadge && styles.fieldAfterBadge]}>
+      {showsBadge && (
+        <View style={styles.badge}>
+          <SavedBadge kind={subject.kind} />
+        </View>
+      )}
+      <View style={styles.field}>
         <TextInput
           aria-label={t('saved.rename', {
             name: [originalName, position].filter(Boolean).join(', '),
@@ -78,14 +82,14 @@ const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
-      alignItems: 'center',
+      alignItems: 'flex-start',
       gap: 6,
       paddingLeft: 14,
       paddingRight: 6,
       paddingVertical: 6.5,
     },
     field: { flex: 1 },
-    fieldAfterBadge: { marginLeft: 6 },
+    badge: { height: TOUCH_TARGET_SIZE, justifyContent: 'center', marginRight: 6 },
     position: { marginLeft: 12, marginTop: 2 },
     input: {
       minHeight: TOUCH_TARGET_SIZE,

@@ -16,9 +16,16 @@ export function SpotSubjectRow(props: SubjectRowProps<SpotSubject>) {
 
   if (forecast.status !== 'ready') {
     const text = t(`saved.forecast.${forecast.status}`);
-    const badge =
-      forecast.status === 'loading' ? <HeightBadgeSkeleton /> : <HeightBadge meters={null} />;
-    return <ConditionsRow {...props} detail={{ text, spoken: text }} badge={badge} />;
+    const isLoading = forecast.status === 'loading';
+    const badge = isLoading ? <HeightBadgeSkeleton /> : <HeightBadge meters={null} />;
+    return (
+      <ConditionsRow
+        {...props}
+        detail={{ text, spoken: text }}
+        badge={badge}
+        isLoading={isLoading}
+      />
+    );
   }
 
   const { hs, tp, windSpeed, windDir } = forecast.summary.currentStep;

@@ -19,7 +19,7 @@ export function SearchField({ onChangeText, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { secondaryText } = usePalette();
-  const { fontSize } = useTextStyle('headline', 1.25);
+  const { fontSize } = useTextStyle('headline', 1.2);
   const text = useQueryText();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
