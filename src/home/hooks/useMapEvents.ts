@@ -1,4 +1,5 @@
 import { router, useSegments } from 'expo-router';
+import { useEffect } from 'react';
 
 import type { MapEvent } from '@/map/components/MapView';
 import { markStartUpComplete } from '@/map/mapStore';
@@ -11,6 +12,10 @@ import { openFromMap } from '../openFromMap';
 
 export function useMapEvents(waveLayer: WaveLayerState): (event: MapEvent) => void {
   const openPathname = `/${useSegments().join('/')}`;
+
+  useEffect(() => {
+    if (waveLayer.error) markStartUpComplete();
+  }, [waveLayer.error]);
 
   /** A tap updates an open sheet of the same kind and replaces any other. */
   function openDetail(href: DetailHref) {
