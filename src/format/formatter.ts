@@ -2,15 +2,18 @@ import type { TFunction } from 'i18next';
 
 import type { Coordinates } from '@/geo/coordinates';
 
-import { formatCompassPoint, formatDirection, formatQuantity } from './quantity';
+import { formatCompassPoint, formatDirection, formatQuantity, type Phrase } from './quantity';
 import { formatAge, formatHour, formatTime, formatTimestamp } from './time';
 import type { Measure, Unit } from './units';
 
 /** "36.89° N, 122.07° W". */
-function formatCoordinates(t: TFunction, { lat, lon }: Coordinates): string {
-  const latitudePoint = t(`format.compassSymbols.${lat < 0 ? 'S' : 'N'}`);
-  const longitudePoint = t(`format.compassSymbols.${lon < 0 ? 'W' : 'E'}`);
-  return `${Math.abs(lat).toFixed(2)}° ${latitudePoint}, ${Math.abs(lon).toFixed(2)}° ${longitudePoint}`;
+function formatCoordinates(t: TFunction, { lat, lon }: Coordinates): Phrase {
+  const formatPair = (names: 'compassSymbols' | 'compassNames') => {
+    const latitudePoint = t(`format.${names}.${lat < 0 ? 'S' : 'N'}`);
+    const longitudePoint = t(`format.${names}.${lon < 0 ? 'W' : 'E'}`);
+    return `${Math.abs(lat).toFixed(2)}° ${latitudePoint}, ${Math.abs(lon).toFixed(2)}° ${longitudePoint}`;
+  };
+  return { text: formatPair('compassSymbols'), spoken: formatPair('compassNames') };
 }
 
 /** Binds the formatting functions to the user's language, units and clock. Inputs are SI. */

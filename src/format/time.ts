@@ -1,6 +1,10 @@
 import { differenceInMinutes, format, isSameDay, isSameYear, lightFormat } from 'date-fns';
 import type { TFunction } from 'i18next';
 
+import { preventBreaks } from '@/ui/lineBreaks';
+
+import type { Phrase } from './quantity';
+
 /** "07:12" or "7:12 AM". */
 export function formatTime(date: Date, uses24HourClock: boolean): string {
   return lightFormat(date, uses24HourClock ? 'HH:mm' : 'h:mm a');
@@ -12,16 +16,12 @@ export function formatHour(date: Date, uses24HourClock: boolean): string {
   return hasMinutes ? formatTime(date, uses24HourClock) : lightFormat(date, 'h a');
 }
 
-function preventWrapping(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
-
 /** The time, preceded by the date when it is not today. A line can break only between the two. */
 export function formatTimestamp(date: Date, now: Date, uses24HourClock: boolean): string {
-  const time = preventWrapping(formatTime(date, uses24HourClock));
+  const time = preventBreaks(formatTime(date, uses24HourClock));
   if (isSameDay(date, now)) return time;
   const day = format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy');
-  return `${preventWrapping(day)}, ${time}`;
+  return `${preventBreaks(day)}, ${time}`;
 }
 
 /** "14:00" in UTC. */
@@ -35,11 +35,15 @@ export function formatUtcDay(date: Date, pattern: string): string {
 }
 
 /** "just now", "14 min ago", "5 h ago" or "3 days ago". */
-export function formatAge(t: TFunction, date: Date, now: Date): string {
+export function formatAge(t: TFunction, date: Date, now: Date): Phrase {
+  const formatCount = (unit: 'minutes' | 'hours' | 'days', count: number) => ({
+    text: t(`format.age.${unit}`, { count }),
+    spoken: t(`format.spokenAge.${unit}`, { count }),
+  });
   const minuteCount = differenceInMinutes(now, date);
   const hourCount = Math.floor(minuteCount / 60);
-  if (minuteCount < 1) return t('format.age.now');
-  if (hourCount < 1) return t('format.age.minutes', { count: minuteCount });
-  if (hourCount < 48) return t('format.age.hours', { count: hourCount });
-  return t('format.age.days', { count: Math.floor(hourCount / 24) });
+  if (minuteCount < 1) return { text: t('format.age.now'), spoken: t('format.age.now') };
+  if (hourCount < 1) return formatCount('minutes', minuteCount);
+  if (hourCount < 48) return formatCount('hours', hourCount);
+  return formatCount('days', Math.floor(hourCount / 24));
 }

@@ -17,12 +17,11 @@ export interface SheetHeaderProps {
   title: string | null;
   /** A string, or an element that renders a SheetSubtitle. */
   subtitle?: string | ReactElement;
-  subtitleColor?: keyof Palette;
   /** IconButtons before the close button. */
   actions?: ReactNode;
 }
 
-export function SheetHeader({ title, subtitle, subtitleColor, actions }: SheetHeaderProps) {
+export function SheetHeader({ title, subtitle, actions }: SheetHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isFormSheet = use(IsFormSheetContext);
@@ -36,12 +35,7 @@ export function SheetHeader({ title, subtitle, subtitleColor, actions }: SheetHe
   const titleHeight = useTextStyle('title', maxTitleScale).lineHeight;
   // Beside the buttons, a subtitle would wrap.
   const isSubtitleBelow = actions ? isLargeText || isCompact : isLargeText && isCompact;
-  const subtitleText =
-    typeof subtitle === 'string' ? (
-      <SheetSubtitle text={subtitle} color={subtitleColor} />
-    ) : (
-      subtitle
-    );
+  const subtitleText = typeof subtitle === 'string' ? <SheetSubtitle text={subtitle} /> : subtitle;
 
   return (
     <View collapsable={false} style={[styles.header, { marginTop }]}>
@@ -71,7 +65,7 @@ export function SheetHeader({ title, subtitle, subtitleColor, actions }: SheetHe
   );
 }
 
-interface SheetSubtitleProps {
+export interface SheetSubtitleProps {
   text: string;
   /** What a screen reader says, when `text` has an abbreviation. */
   label?: string;

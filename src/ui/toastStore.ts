@@ -10,6 +10,8 @@ interface Toast {
 }
 
 const TOAST_DURATION_MS = 5000;
+/** Leaves time to reach the action, also with a screen reader. */
+const ACTION_TOAST_DURATION_MS = 12_000;
 
 export const toastStore = proxy<{ toast: Toast | null }>({ toast: null });
 let dismissTimer: ReturnType<typeof setTimeout> | undefined;
@@ -19,7 +21,10 @@ export function showToast(toast: Toast): void {
   clearTimeout(dismissTimer);
   toastStore.toast = toast;
   AccessibilityInfo.announceForAccessibility(toast.text);
-  dismissTimer = setTimeout(dismissToast, TOAST_DURATION_MS);
+  dismissTimer = setTimeout(
+    dismissToast,
+    toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+  );
 }
 
 export function dismissToast(): void {

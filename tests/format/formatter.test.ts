@@ -47,7 +47,14 @@ test.each([
   [5 * 60 + 59, '5 h ago'],
   [72 * 60, '3 days ago'],
 ])('an age of %d minutes reads "%s"', (minuteCount, expected) => {
-  expect(metric.formatAge(new Date(-minuteCount * 60_000), new Date(0))).toBe(expected);
+  expect(metric.formatAge(new Date(-minuteCount * 60_000), new Date(0)).text).toBe(expected);
+});
+
+test.each([
+  [1, '1 minute ago'],
+  [5 * 60, '5 hours ago'],
+])('an age of %d minutes is spoken as "%s"', (minuteCount, expected) => {
+  expect(metric.formatAge(new Date(-minuteCount * 60_000), new Date(0)).spoken).toBe(expected);
 });
 
 test.each<[Unit, (value: number) => number]>([

@@ -27,7 +27,7 @@ function findRow(name: RegExp) {
 
 test('lists the 5 nearest buoys in order', async () => {
   await launchApp(createPhone(), '/near-you');
-  await findRow(/^Station 1, 2.3 meters, 11 kilometers, 14 min ago$/);
+  await findRow(/^Station 1, 2.3 meters, 11 kilometers, 14 minutes ago$/);
 
   const names = screen.getAllByText(/^Station/).map((text) => text.children.join(''));
   expect(names).toEqual(['Station 1', 'Station 2', 'Station 3', 'Station 4', 'Station 5']);

@@ -50,15 +50,15 @@ describe('rows', () => {
     await storeSubjects([CANYON], [{ ...CANYON, lat: 36.7 }]);
     await launchApp(createPhone(), '/search');
 
-    expect(await screen.findByRole('button', { name: /^Canyon, 36.80° N/ })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Canyon, 36.70° N/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Canyon, 36.80° north/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Canyon, 36.70° north/ })).toBeOnTheScreen();
   });
 
   test('a saved buoy has its own reading under the name that the user gave it', async () => {
     await storeSubjects([{ ...BUOY, name: 'The Bar' }]);
     await launchApp(createPhone(), '/search');
 
-    const name = /^The Bar, 2.3 meters, Buoy 46026, 14 min ago/;
+    const name = /^The Bar, 2.3 meters, Buoy 46026, 14 minutes ago/;
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
@@ -213,6 +213,20 @@ describe('background refresh', () => {
     await launchApp(phone);
 
     await phone.mapPage.emit({ type: 'webglUnavailable' });
+    await advanceTime(100);
+
+    expect(phone.api.countRequests('GET /forecast')).toBe(1);
+  });
+
+  test('saved spots are refreshed when the wave layer fails', async () => {
+    const phone = createPhone();
+    phone.api.setHandler('GET /grid', () =>
+      Promise.reject(new TypeError('Network request failed')),
+    );
+    await storeSubjects([CANYON]);
+
+    await launchApp(phone);
+    await advanceTime(2000);
     await advanceTime(100);
 
     expect(phone.api.countRequests('GET /forecast')).toBe(1);

@@ -51,7 +51,7 @@ describe('the empty field', () => {
   test.each([
     [/^Nazaré/, /^Nazaré, Leiria, Portugal/],
     [/^46026/, /^San Francisco, 2.3 meters/],
-    [/^21.67 N/, /^21.67° N, 158.06° W/],
+    [/^21.67 N/, /^21.67° north, 158.06° west/],
   ])('offers the example %s, which has a result', async (example, result) => {
     await openSearch();
 

@@ -30,8 +30,8 @@ export function BuoyRow({ buoy, detail, onPress }: BuoyRowProps) {
     <ListRow
       leading={<IconBadge icon="buoy" />}
       title={buoy.name}
-      subtitle={`${detail.text} · ${age}`}
-      label={[buoy.name, spokenReading, detail.spoken, age].join(', ')}
+      subtitle={`${detail.text} · ${age.text}`}
+      label={[buoy.name, spokenReading, detail.spoken, age.spoken].join(', ')}
       trailing={
         isStale ? (
           <Badge text={t('buoys.stale')} color="warning" />

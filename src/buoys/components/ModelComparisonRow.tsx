@@ -42,8 +42,8 @@ export function ModelComparisonRow({ point }: { point: Coordinates }) {
           )
         }
         title={describeResult('text')}
-        subtitle={`${buoy.name}\n${distance.text} · ${age}`}
-        label={`${describeResult('spoken')}, ${spokenSource}, ${age}`}
+        subtitle={`${buoy.name}\n${distance.text} · ${age.text}`}
+        label={`${describeResult('spoken')}, ${spokenSource}, ${age.spoken}`}
         onPress={() => router.push(getBuoyHref(buoy.id))}
       />
     </ListGroup>

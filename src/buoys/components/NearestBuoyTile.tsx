@@ -46,11 +46,11 @@ export function NearestBuoyTile({ point }: { point: Coordinates }) {
       quantity={formatHeight(buoy.latestObservation.wvht)}
       detail={
         <>
-          {staleAge && <Text variant="label" color="warning">{`${staleAge} · `}</Text>}
+          {staleAge && <Text variant="label" color="warning">{`${staleAge.text} · `}</Text>}
           {buoy.name}
         </>
       }
-      spokenDetail={staleAge ? `${buoy.name}, ${t('buoys.stale')}, ${staleAge}` : buoy.name}
+      spokenDetail={staleAge ? `${buoy.name}, ${t('buoys.stale')}, ${staleAge.spoken}` : buoy.name}
       onPress={() => router.push(getBuoyHref(buoy.id))}
     />
   );

@@ -15,12 +15,18 @@ export function ObservationAge({ buoy, timeZone }: { buoy: Buoy; timeZone: strin
   const formatLocalTime = useLocalTimeText(timeZone);
   const now = useNow();
   const date = new Date(buoy.lastObsTime);
+  const age = formatAge(date, now);
+  const spokenParts = [
+    buoy.isStale && t('buoys.stale'),
+    t('buoys.detail.observed', { age: age.spoken }),
+    formatLocalTime(date.getTime(), 'EEEE'),
+  ];
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible aria-label={spokenParts.filter(Boolean).join(', ')} style={styles.row}>
       {buoy.isStale && <Badge text={t('buoys.stale')} color="warning" />}
       <Text maxScale={1.5} variant="label" color="secondaryText" style={styles.age}>
-        {t('buoys.detail.observed', { age: formatAge(date, now) })}
+        {t('buoys.detail.observed', { age: age.text })}
       </Text>
       <Text maxScale={1.5} variant="caption" color="secondaryText">
         {formatLocalTime(date.getTime())}

@@ -18,12 +18,13 @@ export function StatusBanner({ waveLayer }: { waveLayer: WaveLayerState }) {
   const isCompact = useIsCompactWidth();
   const isRetrying = useIsOnline() && waveLayer.currentGridQuery.isFetching;
   const { warning } = usePalette();
-  useAnnouncement(status?.text);
+  const label = status?.spoken ?? status?.text ?? '';
+  useAnnouncement(label);
 
   return (
     <View style={[styles.banners, isCompact && styles.compactBanners]}>
       {status && (
-        <Touchable label={status.text} hitSlop={6} onPress={waveLayer.retry}>
+        <Touchable label={label} hitSlop={6} onPress={waveLayer.retry}>
           <FloatingSurface style={styles.banner}>
             {isRetrying ? (
               <ActivityIndicator color={warning} style={styles.spinner} />

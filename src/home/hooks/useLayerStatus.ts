@@ -12,6 +12,8 @@ import { isStepOutdated } from '@/waves/modelTime';
 interface LayerStatus {
   icon: IconName;
   text: string;
+  /** What a screen reader says, when `text` has an abbreviation. */
+  spoken?: string;
 }
 
 /** Says why the map does not show fresh waves; null when it does or is still loading. */
@@ -38,9 +40,11 @@ export function useLayerStatus({
   const { validTime } = layer.grid;
   // Judged at fetch time: a step that aged while the app was closed is being refreshed already.
   if (isStepOutdated(validTime, new Date(currentGridQuery.dataUpdatedAt))) {
+    const age = formatAge(new Date(validTime), now);
     return {
       icon: 'clock',
-      text: t('map.status.oldModel', { age: formatAge(new Date(validTime), now) }),
+      text: t('map.status.oldModel', { age: age.text }),
+      spoken: t('map.status.oldModel', { age: age.spoken }),
     };
   }
   return null;

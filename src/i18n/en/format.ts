@@ -7,6 +7,13 @@ export const format = {
     hours: '{{count}} h ago',
     days: '{{count}} days ago',
   },
+  spokenAge: {
+    minutes_one: '1 minute ago',
+    minutes_other: '{{count}} minutes ago',
+    hours_one: '1 hour ago',
+    hours_other: '{{count}} hours ago',
+    days: '{{count}} days ago',
+  },
   unitSymbols: {
     meters: 'm',
     feet: 'ft',

@@ -23,6 +23,8 @@ export const search = {
     buoy: { query: '46026', description: 'A buoy’s name or station ID' },
     coordinates: { query: '21.67 N, 158.06 W', description: 'Latitude and longitude' },
   },
+  resultCount_one: '1 result',
+  resultCount_other: '{{count}} results',
   noResults: {
     title: 'No results for “{{query}}”',
     message: 'Try a nearby town, or tap the water on the map and save that spot.',

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { restartQueries } from '@/api/restartQueries';
 import { useServices } from '@/platform/services';
 import { IconButton } from '@/ui/IconButton';
-import { SheetHeader } from '@/ui/SheetHeader';
+import { SheetHeader, SheetSubtitle } from '@/ui/SheetHeader';
 import { SkeletonRows } from '@/ui/SkeletonRows';
 import { StateMessage } from '@/ui/StateMessage';
 import { useAnnouncement } from '@/ui/useAnnouncement';
@@ -72,8 +72,7 @@ export function LogbookScreen() {
     <>
       <SheetHeader
         title={t('logbook.title')}
-        subtitle={errorMessage || countText}
-        subtitleColor={errorMessage ? 'error' : 'secondaryText'}
+        subtitle={errorMessage ? <SheetSubtitle text={errorMessage} color="error" /> : countText}
         actions={
           count > 0 && (
             <IconButton

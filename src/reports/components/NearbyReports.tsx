@@ -49,8 +49,12 @@ export function NearbyReports({ point }: { point: Coordinates }) {
               key={report.id}
               leading={<IconBadge icon="report" color="report" />}
               title={title}
-              subtitle={t('reports.nearby.subtitle', { age, distance: distance.text })}
-              label={t('reports.nearby.label', { title, age, distance: distance.spoken })}
+              subtitle={t('reports.nearby.subtitle', { age: age.text, distance: distance.text })}
+              label={t('reports.nearby.label', {
+                title,
+                age: age.spoken,
+                distance: distance.spoken,
+              })}
               onPress={() => openReport(report.id)}
             />
           );

@@ -1,32 +1,43 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Phrase } from '@/format/quantity';
 import { convertToUnit } from '@/format/units';
 import { useFormatter } from '@/format/useFormatter';
-import type { Palette } from '@/ui/palette';
+import { preventBreaks } from '@/ui/lineBreaks';
+import type { SheetSubtitleProps } from '@/ui/SheetHeader';
 
 import type { FixProgress } from './useReportFix';
 
 /** Formats a short distance in whole meters or feet. */
-export function useAccuracyFormatter(): (meters: number) => string {
+export function useAccuracyFormatter(): (meters: number) => Phrase {
   const { t } = useTranslation();
   const unit = useFormatter().displayUnits.height;
-  return (meters) =>
-    `${Math.round(convertToUnit(meters, unit))}\u00A0${t(`format.unitSymbols.${unit}`)}`;
+  return (meters) => {
+    const value = Math.round(convertToUnit(meters, unit));
+    return {
+      text: preventBreaks(`${value} ${t(`format.unitSymbols.${unit}`)}`),
+      spoken: t(`format.unitNames.${unit}`, { value }),
+    };
+  };
 }
 
 /** The line under the form's title. */
-export function useFixStatusLine(progress: FixProgress): { text: string; color: keyof Palette } {
+export function useFixStatusLine(progress: FixProgress): SheetSubtitleProps {
   const { t } = useTranslation();
   const formatAccuracy = useAccuracyFormatter();
 
+  function describeAccuracy(status: 'found' | 'improving', meters: number) {
+    const { text, spoken } = formatAccuracy(meters);
+    return {
+      text: t(`reports.fix.${status}`, { accuracy: text }),
+      label: t(`reports.fix.${status}`, { accuracy: spoken }),
+    };
+  }
+
   if (progress.status === 'found') {
-    const accuracy = formatAccuracy(progress.accuracyMeters);
-    return { text: t('reports.fix.found', { accuracy }), color: 'success' };
+    return { ...describeAccuracy('found', progress.accuracyMeters), color: 'success' };
   }
   if (progress.status !== 'searching') return { text: t('reports.fix.failed'), color: 'warning' };
-  const text =
-    progress.accuracyMeters === null
-      ? t('reports.fix.searching')
-      : t('reports.fix.improving', { accuracy: formatAccuracy(progress.accuracyMeters) });
-  return { text, color: 'secondaryText' };
+  if (progress.accuracyMeters === null) return { text: t('reports.fix.searching') };
+  return describeAccuracy('improving', progress.accuracyMeters);
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSnapshot } from 'valtio';
 
 import type { Report } from '@/api/types';
+import type { Phrase } from '@/format/quantity';
 import { useCachedDataMessage } from '@/format/useCachedDataMessage';
 import { useFormatter } from '@/format/useFormatter';
 import { useNow } from '@/format/useNow';
@@ -15,8 +16,8 @@ import { getReportQuery } from '../reportQueries';
 import { useServerNow } from './useServerNow';
 
 export type ReportDetail =
-  | { kind: 'own'; report: LogEntry; age: string }
-  | { kind: 'public'; report: Report; age: string; cachedDataMessage: string | null }
+  | { kind: 'own'; report: LogEntry; age: Phrase }
+  | { kind: 'public'; report: Report; age: Phrase; cachedDataMessage: string | null }
   | { kind: 'error'; retry: () => void }
   | { kind: 'loading' | 'hidden' | 'gone' };
 

@@ -20,12 +20,12 @@ function SavedBuoyRow({ buoy, ...props }: SubjectRowProps & { buoy: Buoy }) {
   const age = formatAge(new Date(buoy.lastObsTime), useNow());
   const { wvht } = buoy.latestObservation;
   const spokenReading = buoy.isStale ? t('buoys.stale') : formatHeight(wvht).spoken;
-  const spoken = [spokenReading, t('buoys.station', { id: buoy.id }), age].join(', ');
+  const spoken = [spokenReading, t('buoys.station', { id: buoy.id }), age.spoken].join(', ');
 
   return (
     <ConditionsRow
       {...props}
-      detail={{ text: `${buoy.id} · ${age}`, spoken }}
+      detail={{ text: `${buoy.id} · ${age.text}`, spoken }}
       badge={
         buoy.isStale ? (
           <Badge text={t('buoys.stale')} color="warning" />

@@ -47,7 +47,7 @@ export function ConditionsRow({
   const { formatHeight } = useFormatter();
   const position = useNamesakePosition(subject);
   const peakHeights = isSaved ? summary?.peakHeights : undefined;
-  const spokenParts = [subject.name, position, detail.spoken].filter(Boolean);
+  const spokenParts = [subject.name, position?.spoken, detail.spoken].filter(Boolean);
   if (openWaterLabel) spokenParts.push(openWaterLabel.spoken);
   if (peakHeights) {
     const height = formatHeight(max(peakHeights, Number) ?? null).spoken;
@@ -64,7 +64,7 @@ export function ConditionsRow({
         )
       }
       title={subject.name}
-      subtitle={position ? `${position}\n${detail.text}` : detail.text}
+      subtitle={position ? `${position.text}\n${detail.text}` : detail.text}
       note={openWaterLabel?.text}
       label={spokenParts.join(', ')}
       trailing={

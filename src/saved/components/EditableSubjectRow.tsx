@@ -48,7 +48,7 @@ export function EditableSubjectRow({ subject }: { subject: Subject }) {
       <View style={styles.field}>
         <TextInput
           aria-label={t('saved.rename', {
-            name: [originalName, position].filter(Boolean).join(', '),
+            name: [originalName, position?.spoken].filter(Boolean).join(', '),
           })}
           value={text}
           onChangeText={changeName}
@@ -63,7 +63,7 @@ export function EditableSubjectRow({ subject }: { subject: Subject }) {
         />
         {position !== null && (
           <Text variant="caption" color="secondaryText" maxScale={1.5} style={styles.position}>
-            {position}
+            {position.text}
           </Text>
         )}
       </View>

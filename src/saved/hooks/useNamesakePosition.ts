@@ -1,12 +1,13 @@
 import { useSnapshot } from 'valtio';
 
+import type { Phrase } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
 
 import { savedStore } from '../savedStore';
 import { isSameSubject, type Subject } from '../subject';
 
 /** Returns a spot's coordinates when another saved or recent spot has its name, else null. */
-export function useNamesakePosition(subject: Subject): string | null {
+export function useNamesakePosition(subject: Subject): Phrase | null {
   const { formatCoordinates } = useFormatter();
   const { saved, recent } = useSnapshot(savedStore.state);
   const hasNamesake = [...saved, ...recent].some(

@@ -36,11 +36,12 @@ const BLANK_PLACE: Place = {
 
 function CoordinatesRow({ item: point, onOpen }: ResultRowProps<Coordinates>) {
   const { t } = useTranslation();
-  const { formatCoordinates } = useFormatter();
+  const { text, spoken } = useFormatter().formatCoordinates(point);
   return (
     <ListRow
       leading={<IconBadge icon="compass" />}
-      title={formatCoordinates(point)}
+      title={text}
+      label={`${spoken}, ${t('search.openCoordinates')}`}
       subtitle={t('search.openCoordinates')}
       trailing={null}
       onPress={() => onOpen({ kind: 'coordinates', point })}

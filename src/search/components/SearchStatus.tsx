@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/ui/Notice';
 import { SkeletonRows } from '@/ui/SkeletonRows';
 import { StateMessage } from '@/ui/StateMessage';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import type { SearchIndex } from '../hooks/useSearchIndex';
 import { getFirstDestination, type SearchResults } from '../searchResults';
@@ -13,10 +14,12 @@ interface SearchStatusProps {
   results: SearchResults;
 }
 
-/** Says why `results` are empty or incomplete. */
+/** Announces the number of results, and says why `results` are empty or incomplete. */
 export function SearchStatus({ query, index, results }: SearchStatusProps) {
   const { t } = useTranslation();
   const hasResults = getFirstDestination(results) !== undefined;
+  const count = results.saved.length + results.places.length + results.buoys.length;
+  useAnnouncement(count > 0 ? t('search.resultCount', { count }) : undefined);
 
   if (!hasResults && results.coordinates?.kind === 'invalid') {
     return (

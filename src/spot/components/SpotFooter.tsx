@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { GridCell } from '@/api/types';
+import type { Phrase } from '@/format/quantity';
 import { formatUtcDay, formatUtcTime } from '@/format/time';
 import { useFormatter } from '@/format/useFormatter';
 import { getBearing, getDistanceMeters, type Coordinates } from '@/geo/coordinates';
@@ -19,15 +20,16 @@ interface SpotFooterProps {
 export function SpotFooter({ point, step, hasTides }: SpotFooterProps) {
   const { t, formatDistance, formatCompassPoint } = useFormatter();
   const isLargeText = useIsLargeText();
+  const tideRange = formatDistance(MAX_STATION_DISTANCE_METERS);
 
-  function describeSource(cell: GridCell): string {
+  function describeSource(cell: GridCell, form: keyof Phrase): string {
     const validTime = new Date(cell.validTime);
     const modelPoint = t('spot.footer.modelPoint', {
-      distance: formatDistance(getDistanceMeters(point, cell)).text,
-      direction: formatCompassPoint(getBearing(point, cell)).text,
+      distance: formatDistance(getDistanceMeters(point, cell))[form],
+      direction: formatCompassPoint(getBearing(point, cell))[form],
     });
     const valid = t('spot.footer.valid', {
-      day: formatUtcDay(validTime, 'EEE'),
+      day: formatUtcDay(validTime, form === 'text' ? 'EEE' : 'EEEE'),
       time: formatUtcTime(validTime),
     });
     return [modelPoint, valid].join(isLargeText ? '\n' : ' · ');
@@ -36,11 +38,15 @@ export function SpotFooter({ point, step, hasTides }: SpotFooterProps) {
   return (
     <View style={styles.footer}>
       {!hasTides && (
-        <FooterText>
-          {t('spot.footer.noTides', { distance: formatDistance(MAX_STATION_DISTANCE_METERS).text })}
+        <FooterText aria-label={t('spot.footer.noTides', { distance: tideRange.spoken })}>
+          {t('spot.footer.noTides', { distance: tideRange.text })}
         </FooterText>
       )}
-      {step && <FooterText>{describeSource(step)}</FooterText>}
+      {step && (
+        <FooterText aria-label={describeSource(step, 'spoken')}>
+          {describeSource(step, 'text')}
+        </FooterText>
+      )}
       <Touchable
         role="link"
         label={`${t('common.disclaimer')}. ${t('common.officialForecasts')}`}

@@ -10,7 +10,10 @@ export function SpotSubtitle({ point, timeZone }: { point: Coordinates; timeZone
   const { t, formatCoordinates } = useFormatter();
   const { formatDayAndHour } = useZonedFormatter(timeZone);
   const selection = useSelection();
-  if (!selection || selection.isNow) return <SheetSubtitle text={formatCoordinates(point)} />;
+  if (!selection || selection.isNow) {
+    const { text, spoken } = formatCoordinates(point);
+    return <SheetSubtitle text={text} label={spoken} />;
+  }
 
   const time = formatDayAndHour(selection.time);
   const isPhoneTime = getHoursAheadOfPhone(selection.time, timeZone) === 0;

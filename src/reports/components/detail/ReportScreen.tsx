@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LoadError } from '@/ui/LoadError';
 import { NotFoundSheet } from '@/ui/NotFoundSheet';
 import { Sheet } from '@/ui/Sheet';
+import { SheetSubtitle } from '@/ui/SheetHeader';
 import { StateMessage } from '@/ui/StateMessage';
 import { useBackToMapAction } from '@/ui/useBackToMapAction';
 
@@ -63,11 +64,19 @@ function ReportSheet({ id, groupIds }: { id: string; groupIds: string[] | null }
 
   const fallbackTitle = detail.kind === 'loading' ? null : t('reports.detail.title');
   const place = placeName && t('reports.detail.place', { name: placeName });
+  const formatSubtitle = (age: string) => [place, age].filter(Boolean).join(' · ');
 
   return (
     <Sheet
       title={shown ? formatReportTitle(t, shown.report) : fallbackTitle}
-      subtitle={shown ? [place, shown.age].filter(Boolean).join(' · ') : undefined}
+      subtitle={
+        shown ? (
+          <SheetSubtitle
+            text={formatSubtitle(shown.age.text)}
+            label={formatSubtitle(shown.age.spoken)}
+          />
+        ) : undefined
+      }
     >
       {groupIds && groupIds.length > 1 && <GroupPager id={id} groupIds={groupIds} />}
       <ReportBody id={id} detail={detail} />

@@ -22,8 +22,8 @@ export function FixFailureCard({ failure, onRetry }: FixFailureCardProps) {
   function getMessage(): string {
     if (failure.status === 'inaccurate') {
       return t('reports.fix.inaccurate.message', {
-        accuracy: formatAccuracy(failure.accuracyMeters),
-        limit: formatAccuracy(MAX_ACCURACY_METERS),
+        accuracy: formatAccuracy(failure.accuracyMeters).spoken,
+        limit: formatAccuracy(MAX_ACCURACY_METERS).spoken,
       });
     }
     return t(`reports.fix.${failure.status}.message`);

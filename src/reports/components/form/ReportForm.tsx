@@ -5,7 +5,7 @@ import { Keyboard, ScrollView, StyleSheet, View, type ScrollViewInstance } from 
 
 import type { LogEntry } from '@/logbook/logEntry';
 import { playErrorHaptic } from '@/ui/haptics';
-import { SheetHeader } from '@/ui/SheetHeader';
+import { SheetHeader, SheetSubtitle } from '@/ui/SheetHeader';
 import { CARD_GAP, SCREEN_MARGIN } from '@/ui/theme';
 import { useIsMotionReduced } from '@/ui/useIsMotionReduced';
 
@@ -92,8 +92,7 @@ export function ReportForm({ replacedEntry }: { replacedEntry: LogEntry | null }
     <KeyboardFrame>
       <SheetHeader
         title={t(replacedEntry ? 'reports.form.reverifyTitle' : 'reports.form.title')}
-        subtitle={statusLine.text}
-        subtitleColor={statusLine.color}
+        subtitle={<SheetSubtitle {...statusLine} />}
       />
       <ScrollView
         ref={scrollView}
