@@ -31,7 +31,9 @@ test('a missing value is a dash in both unit systems', () => {
 });
 
 test('coordinates have 2 decimals and hemisphere letters', () => {
-  expect(metric.formatCoordinates({ lat: -17.8861, lon: 177.1849 })).toBe('17.89° S, 177.18° E');
+  expect(metric.formatCoordinates({ lat: -17.8861, lon: 177.1849 }).text).toBe(
+    '17.89° S, 177.18° E',
+  );
 });
 
 test.each([
