@@ -46,7 +46,7 @@ export default defineConfig({
       GRID_DIRECTORY: `${__dirname}/.data/e2e-grids`,
       NOAA_FIXTURES_DIRECTORY: '',
       // Reaches tomorrow morning in California at any time of day.
-      FORECAST_HORIZON_HOURS: '36',
+      FORECAST_HORIZON_HOURS: env.FORECAST_HORIZON_HOURS ?? '36',
       EXPO_OFFLINE: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
     },

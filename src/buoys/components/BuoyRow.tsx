@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Buoy } from '@/api/types';
 import type { Phrase } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
@@ -19,8 +17,7 @@ interface BuoyRowProps {
 }
 
 export function BuoyRow({ buoy, detail, onPress }: BuoyRowProps) {
-  const { t } = useTranslation();
-  const { formatAge, formatHeight } = useFormatter();
+  const { t, formatAge, formatHeight } = useFormatter();
   const now = useNow();
   const { isStale, latestObservation } = updateStaleness(buoy, now);
   const age = formatAge(new Date(buoy.lastObsTime), now);

@@ -84,7 +84,7 @@ export const about = {
     server: {
       title: 'What the server sees',
       paragraphs: [
-        'The buoys and spots you open or save, with spots rounded to about 1 km. The same goes for the waters listed in Near You. To load reports, it also sees the area on your map, in whole degrees.',
+        'The buoys and spots you open or save, with spots rounded to about 1 km. The same goes for the waters listed in Near You, which show where you are to about 2 km. To load reports, it also sees the area on your map, in whole degrees.',
         'Like any server, it sees your IP address, and when you post, holds it in memory for about an hour to limit spam. Its logs have no addresses or coordinates. What you type in Search stays on your phone.',
       ],
     },

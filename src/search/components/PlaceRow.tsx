@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useFormatter } from '@/format/useFormatter';
 import type { Place, PlaceKind } from '@/places/placeTable';
 import { IconBadge } from '@/ui/IconBadge';
 import type { IconName } from '@/ui/icons';
@@ -16,7 +15,7 @@ const ICONS_BY_KIND: Partial<Record<PlaceKind, IconName>> = {
 };
 
 export function PlaceRow({ item: place, onOpen }: ResultRowProps<Place>) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { kind, name, region, country } = place;
   const isTown = kind === 'town' || kind === 'neighborhood' || kind === 'shore';
   const kindLabel = isTown ? '' : t(`search.placeKinds.${kind}`);

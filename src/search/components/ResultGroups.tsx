@@ -1,5 +1,4 @@
 import { range } from 'd3-array';
-import { useTranslation } from 'react-i18next';
 
 import type { Buoy } from '@/api/types';
 import { BuoyRow } from '@/buoys/components/BuoyRow';
@@ -35,8 +34,8 @@ const BLANK_PLACE: Place = {
 };
 
 function CoordinatesRow({ item: point, onOpen }: ResultRowProps<Coordinates>) {
-  const { t } = useTranslation();
-  const { text, spoken } = useFormatter().formatCoordinates(point);
+  const { t, formatCoordinates } = useFormatter();
+  const { text, spoken } = formatCoordinates(point);
   return (
     <ListRow
       leading={<IconBadge icon="compass" />}
@@ -50,7 +49,7 @@ function CoordinatesRow({ item: point, onOpen }: ResultRowProps<Coordinates>) {
 }
 
 function BuoyResultRow({ item: buoy, onOpen }: ResultRowProps<Buoy>) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const station = t('buoys.station', { id: buoy.id });
   return (
     <BuoyRow
@@ -86,7 +85,7 @@ interface ResultGroupsProps {
 }
 
 export function ResultGroups({ index, results, onOpen }: ResultGroupsProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { coordinates, saved, places, buoys } = results;
   const points = coordinates?.kind === 'valid' ? [coordinates.point] : [];
 

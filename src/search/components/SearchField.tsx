@@ -1,7 +1,7 @@
 import { useRef, type ComponentRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useFormatter } from '@/format/useFormatter';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { useTextStyle } from '@/ui/Text';
@@ -16,7 +16,7 @@ interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitE
 }
 
 export function SearchField({ onChangeText, ...props }: SearchFieldProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const styles = useStyles();
   const { secondaryText } = usePalette();
   const { fontSize } = useTextStyle('headline', 1.2);

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useFormatter } from '@/format/useFormatter';
 import { Notice } from '@/ui/Notice';
 import { SkeletonRows } from '@/ui/SkeletonRows';
 import { StateMessage } from '@/ui/StateMessage';
@@ -16,7 +15,7 @@ interface SearchStatusProps {
 
 /** Announces the number of results, and says why `results` are empty or incomplete. */
 export function SearchStatus({ query, index, results }: SearchStatusProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const hasResults = getFirstDestination(results) !== undefined;
   const count = results.saved.length + results.places.length + results.buoys.length;
   useAnnouncement(count > 0 ? t('search.resultCount', { count }) : undefined);
