@@ -5,7 +5,7 @@ import { getWindRelation } from '@/places/windRelation';
 import { DirectionArrow } from '@/ui/DirectionArrow';
 
 import type { ChartLayout } from '../chartLayout';
-import { WIND_RELATION_COLORS } from '../windColors';
+import { getWindColor, WIND_RELATION_COLORS } from '../windColors';
 import { LABEL_HEIGHT, Lane, LaneLabel, LaneText } from './Lane';
 
 const ARROW_SIZE = 17;
@@ -20,10 +20,8 @@ interface WindLaneProps {
 export function WindLane({ layout, shoreFacing }: WindLaneProps) {
   const { t } = useTranslation();
   const { formatWindSpeed } = useFormatter();
-  const getArrowColor = (direction: number) =>
-    shoreFacing === null
-      ? 'secondaryText'
-      : WIND_RELATION_COLORS[getWindRelation(shoreFacing, direction)];
+  const getRelation = (direction: number) =>
+    shoreFacing === null ? null : getWindRelation(shoreFacing, direction);
 
   const legend = (
     <LaneText>
@@ -44,7 +42,7 @@ export function WindLane({ layout, shoreFacing }: WindLaneProps) {
           <DirectionArrow
             fromDegrees={step.windDir}
             size={ARROW_SIZE}
-            color={getArrowColor(step.windDir)}
+            color={getWindColor(getRelation(step.windDir), step.windSpeed)}
           />
           <LaneText color="text" weight="600">
             {formatWindSpeed(step.windSpeed).value}

@@ -1,4 +1,4 @@
-import { WIND_RELATION_COLORS } from '@/forecast/windColors';
+import { getWindColor } from '@/forecast/windColors';
 import type { Phrase } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
 import { getWindRelation } from '@/places/windRelation';
@@ -19,7 +19,7 @@ export function WindTile({ wind, shoreFacing }: { wind: Wind; shoreFacing: numbe
   const arrowSize = useIsLargeText() ? 32 : 22;
   const { speed, direction, gust } = wind;
   const relation = shoreFacing === null ? null : getWindRelation(shoreFacing, direction);
-  const color = relation ? WIND_RELATION_COLORS[relation] : 'secondaryText';
+  const color = getWindColor(relation, speed);
   const gustPhrase = formatWindSpeed(gust ?? null);
   const directionPhrase = formatDirection(direction);
 
