@@ -31,7 +31,8 @@ function getDecimalCount(measure: Measure, displayValue: number): number {
 
 function formatNumber(value: number, decimalCount: number): string {
   // Rounding first keeps -0.04 from printing as "-0.0".
-  return Number(value.toFixed(decimalCount)).toFixed(decimalCount).replace('-', '−');
+  const digits = Number(value.toFixed(decimalCount)).toFixed(decimalCount);
+  return digits.replace('-', '−').replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 function formatMissing(t: TFunction): Quantity {

@@ -31,7 +31,7 @@ export function SheetHeader({ title, subtitle, actions }: SheetHeaderProps) {
   const isIos = Platform.OS === 'ios';
   const marginTop = isFormSheet || isIos ? 0 : insets.top;
   const isLargeText = useIsLargeText();
-  const maxTitleScale = actions && isCompact ? 1.2 : undefined;
+  const maxTitleScale = actions ? 1.2 : undefined;
   const titleHeight = useTextStyle('title', maxTitleScale).lineHeight;
   // Beside the buttons, a subtitle would wrap.
   const isSubtitleBelow = actions ? isLargeText || isCompact : isLargeText && isCompact;
@@ -49,7 +49,12 @@ export function SheetHeader({ title, subtitle, actions }: SheetHeaderProps) {
           {title === null ? (
             <Skeleton width={150} height={titleHeight} />
           ) : (
-            <Text role="heading" variant="title" maxScale={maxTitleScale} numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="title"
+              maxScale={maxTitleScale}
+              numberOfLines={isSubtitleBelow ? 3 : 2}
+            >
               {title}
             </Text>
           )}

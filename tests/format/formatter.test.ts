@@ -12,6 +12,7 @@ test.each([
   [imperial.formatHeight(1.84), '6.0 ft', '6.0 feet'],
   [metric.formatDistance(1940), '1.9 km', '1.9 kilometers'],
   [metric.formatDistance(9970), '10 km', '10 kilometers'],
+  [metric.formatDistance(12_150_000), '12,150 km', '12,150 kilometers'],
   [imperial.formatDistance(31_000), '19 mi', '19 miles'],
   [metric.formatWindSpeed(10), '19 kn', '19 knots'],
   [imperial.formatWindSpeed(10), '22 mph', '22 miles per hour'],
