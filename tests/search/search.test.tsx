@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { CANYON, storeSubjects } from '../saved/subjects';
 import { createFakePhone, type FakePhone } from '../support/fakePhone';
@@ -46,6 +47,18 @@ describe('the empty field', () => {
     await openSearch();
 
     expect(getField()).toHaveProp('autoFocus', false);
+  });
+
+  test('keeps the results’ scroll view mounted, so that iOS insets it for the keyboard', async () => {
+    await openSearch();
+
+    const removedViews = screen.container.queryAll(
+      ({ props }) => StyleSheet.flatten(props.style)?.display === 'none',
+    );
+    const removedScrollViews = removedViews.flatMap((view) =>
+      view.queryAll(({ props }) => props.automaticallyAdjustKeyboardInsets),
+    );
+    expect(removedScrollViews.length).toBe(0);
   });
 
   test.each([

@@ -31,14 +31,17 @@ export function SearchPane({ shownWhen, children }: SearchPaneProps) {
 
   return (
     <View
+      collapsable={false}
       aria-hidden={isHidden}
-      style={[styles.pane, isHidden && shownWhen === 'typed' && styles.removed]}
+      style={[styles.pane, isHidden && shownWhen === 'typed' && styles.transparent]}
     >
       <ScrollView
         ref={scrollViewRef}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        // iOS ignores a tap on the status bar when two scroll views accept it.
+        scrollsToTop={shownWhen === 'empty'}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={({ nativeEvent }) => {
           isScrolledRef.current = nativeEvent.contentOffset.y > 0;
@@ -54,7 +57,8 @@ export function SearchPane({ shownWhen, children }: SearchPaneProps) {
 const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
     pane: { ...StyleSheet.absoluteFill, backgroundColor: palette.sheet },
-    removed: { display: 'none' },
+    // With `display: 'none'`, iOS would create the scroll view after the keyboard, without an inset.
+    transparent: { opacity: 0, pointerEvents: 'none' },
     content: { paddingTop: 8 },
   }),
 );

@@ -70,11 +70,9 @@ export function SearchScreen() {
           <SearchPane shownWhen="empty">
             <SearchStart onOpen={openDestination} onChooseExample={queryStore.setText} />
           </SearchPane>
-          {hasPainted && (
-            <SearchPane shownWhen="typed">
-              <SearchResultList index={index} onOpen={openDestination} />
-            </SearchPane>
-          )}
+          <SearchPane shownWhen="typed">
+            {hasPainted && <SearchResultList index={index} onOpen={openDestination} />}
+          </SearchPane>
         </View>
       </KeyboardAvoidingView>
     </QueryStoreContext>
