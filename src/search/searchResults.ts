@@ -52,6 +52,10 @@ export function findResults(sources: SearchSources, query: string): SearchResult
   return { coordinates: parseCoordinates(query), saved, places, buoys };
 }
 
+export function countResults({ coordinates, saved, places, buoys }: SearchResults): number {
+  return (coordinates?.kind === 'valid' ? 1 : 0) + saved.length + places.length + buoys.length;
+}
+
 export function toBuoyDestination({ id, name }: Buoy): Destination {
   return { kind: 'buoy', id, name };
 }

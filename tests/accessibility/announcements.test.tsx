@@ -38,6 +38,14 @@ test('an empty state is announced', async () => {
   expect(await collectAnnouncements()).toEqual([expect.stringContaining('No reports yet')]);
 });
 
+test('typed coordinates are announced as a result', async () => {
+  await launchApp(createFakePhone(), '/search');
+
+  await fireEvent.changeText(screen.getByRole('searchbox'), '21.67 N, 158.06 W');
+
+  expect(await collectAnnouncements()).toContain('1 result');
+});
+
 test('a missing choice is announced on Submit', async () => {
   await openReportForm();
   await fireEvent.press(screen.getByRole('radio', { name: 'Glassy' }));

@@ -5,7 +5,7 @@ import { StateMessage } from '@/ui/StateMessage';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import type { SearchIndex } from '../hooks/useSearchIndex';
-import { getFirstDestination, type SearchResults } from '../searchResults';
+import { countResults, type SearchResults } from '../searchResults';
 
 interface SearchStatusProps {
   query: string;
@@ -16,9 +16,9 @@ interface SearchStatusProps {
 /** Announces the number of results, and says why `results` are empty or incomplete. */
 export function SearchStatus({ query, index, results }: SearchStatusProps) {
   const { t } = useFormatter();
-  const hasResults = getFirstDestination(results) !== undefined;
-  const count = results.saved.length + results.places.length + results.buoys.length;
-  useAnnouncement(count > 0 ? t('search.resultCount', { count }) : undefined);
+  const count = countResults(results);
+  const hasResults = count > 0;
+  useAnnouncement(hasResults ? t('search.resultCount', { count }) : undefined);
 
   if (!hasResults && results.coordinates?.kind === 'invalid') {
     return (
