@@ -54,6 +54,14 @@ describe('rows', () => {
     expect(screen.getByRole('button', { name: /^Canyon, 36.70° north/ })).toBeOnTheScreen();
   });
 
+  test('a spot has no coordinates when its namesake was saved under another name', async () => {
+    const namesake = { ...CANYON, lat: 36.7 };
+    await storeSubjects([CANYON, { ...namesake, name: 'The Ledge' }], [namesake]);
+    await launchApp(createPhone(), '/search');
+
+    expect(await screen.findByRole('button', { name: /^Canyon, 1.8 meters/ })).toBeOnTheScreen();
+  });
+
   test('a saved buoy has its own reading under the name that the user gave it', async () => {
     await storeSubjects([{ ...BUOY, name: 'The Bar' }]);
     await launchApp(createPhone(), '/search');

@@ -1,15 +1,14 @@
-import { useSnapshot } from 'valtio';
-
 import type { Phrase } from '@/format/quantity';
 import { useFormatter } from '@/format/useFormatter';
 
-import { savedStore } from '../savedStore';
+import { useRecentSubjects, useSavedSubjects } from '../savedStore';
 import { isSameSubject, type Subject } from '../subject';
 
 /** Returns a spot's coordinates when another saved or recent spot has its name, else null. */
 export function useNamesakePosition(subject: Subject): Phrase | null {
   const { formatCoordinates } = useFormatter();
-  const { saved, recent } = useSnapshot(savedStore.state);
+  const saved = useSavedSubjects();
+  const recent = useRecentSubjects();
   const hasNamesake = [...saved, ...recent].some(
     (other) =>
       other.kind === 'spot' && other.name === subject.name && !isSameSubject(other, subject),
