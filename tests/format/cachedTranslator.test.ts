@@ -39,6 +39,12 @@ test('a count selects the plural form', () => {
   expect([1, 3].map((count) => t('logbook.count', { count }))).toEqual(['1 report', '3 reports']);
 });
 
+test('returnObjects gives the list of a key', () => {
+  const t = createCachedTranslator(i18n.t);
+
+  expect(t('about.safety.paragraphs', { returnObjects: true })).toEqual(en.about.safety.paragraphs);
+});
+
 test('a key is resolved once', () => {
   const translate = jest.fn(i18n.t as unknown as Translate);
   const t = createCachedTranslator(translate as unknown as TFunction);
