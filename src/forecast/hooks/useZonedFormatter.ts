@@ -2,7 +2,7 @@ import { formatUtcDay } from '@/format/time';
 import { useFormatter } from '@/format/useFormatter';
 import { useNow } from '@/format/useNow';
 
-import { getWallClock, getZonedDayIndex } from '../zonedTime';
+import { getHoursAheadOfPhone, getWallClock, getZonedDayIndex } from '../zonedTime';
 
 /** The time of day in `timeZone`, as local fields of a day on which no zone changed its clocks. */
 function getTimeOfDay(time: Date | number, timeZone: string): Date {
@@ -34,8 +34,12 @@ export function useZonedFormatter(timeZone: string) {
     formatTime,
     formatHour,
     formatDay,
+    formatWeekday,
     formatShortWeekday: (time: Date | number) => formatWeekday(time, 'EEE'),
     formatDayAndHour: (time: Date | number) =>
       t('forecast.dayAndHour', { day: formatDay(time), hour: formatHour(time) }),
+    /** Appends "local" to `text` when the phone's clock shows another time at `time`. */
+    markLocalTime: (text: string, time: number) =>
+      getHoursAheadOfPhone(time, timeZone) === 0 ? text : t('forecast.localTime', { time: text }),
   };
 }
