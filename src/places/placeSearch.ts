@@ -82,11 +82,11 @@ function findMatches(
 function mergeAlternateMatches(realMatches: Match[], alternateMatches: Match[]): Match[] {
   const matches = [...realMatches];
   for (const match of alternateMatches) {
-    const isObscure =
+    const isWeakMatch =
       match.quality !== MatchQuality.exact && match.record.population < MIN_WELL_KNOWN_POPULATION;
-    if (isObscure && realMatches.length > 0) continue;
-    const lastRival = realMatches.findLast(({ quality }) => quality >= match.quality);
-    const score = Math.min(match.score - ALTERNATE_NAME_PENALTY, lastRival?.score ?? Infinity);
+    if (isWeakMatch && realMatches.length > 0) continue;
+    const lastRealMatch = realMatches.findLast(({ quality }) => quality >= match.quality);
+    const score = Math.min(match.score - ALTERNATE_NAME_PENALTY, lastRealMatch?.score ?? Infinity);
     addMatch(matches, { ...match, score });
   }
   return matches;

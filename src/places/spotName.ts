@@ -15,8 +15,8 @@ type SpotName =
   { kind: 'place'; name: string; distanceMeters: number } | { kind: 'sea'; name: string };
 
 /**
- * Names a point after a town, small island or cape within 25 km, else after its sea. Inland and on unnamed lakes, it
- * uses the nearest place at any distance.
+ * Names a point after a town, small island or cape within 25 km, else after its sea. Inland and on
+ * unnamed lakes, it uses the nearest place at any distance.
  */
 export async function findSpotName(
   placeIndex: PlaceIndex,
