@@ -7,6 +7,7 @@ import type { CoastalTown } from './coastalTowns';
 import { containsPoint, type Landmark } from './landmarks';
 import type { NearbyTownFinder } from './nearbyTowns';
 import {
+  COUNTRY_RADIUS_METERS,
   createEntry,
   getFittingZoom,
   getSharedCodes,
@@ -19,8 +20,6 @@ const MIN_RANKING_POPULATION = 10_000;
 const MAX_RANKING_POPULATION = 300_000;
 /** Natural Earth marks small islands and capes with a point. */
 const POINT_RADIUS_METERS = 20_000;
-/** A landmark without a town takes the country of the towns within this distance. */
-const COUNTRY_RADIUS_METERS = 150_000;
 /** Natural Earth has some features in two parts, or as both a polygon and a point. */
 const SAME_LANDMARK_DISTANCE_METERS = 1_500_000;
 /** The name of a larger island says little about where on it a spot is. */

@@ -22,6 +22,9 @@ export interface PlaceEntry extends Coordinates {
   zoom?: number;
 }
 
+/** A place without a town takes the country of the towns within this distance. */
+export const COUNTRY_RADIUS_METERS = 150_000;
+
 const MIN_ZOOM = 2;
 /** Half the width of a 390 pt map on the equator at COASTAL_ZOOM. */
 const COASTAL_VIEW_RADIUS_METERS = 60_000;

@@ -64,6 +64,7 @@ test.each([
   ['monterey bay', { kind: 'sea', name: 'Monterey Bay', country: '' }],
   ['cape hatteras', { kind: 'cape', name: 'Cape Hatteras' }],
   ['botany bay', { kind: 'station', name: 'Botany Bay' }],
+  ['matuku island', { kind: 'station', country: 'Fiji' }],
   ['chinatown', { kind: 'neighborhood', name: 'Chinatown' }],
 ])('"%s" lists %o first', (query, expected) => {
   expect(searchPlaces(query)[0]).toMatchObject(expected);
@@ -76,6 +77,10 @@ test('a partly typed alternate name lists a city, and not a small town', () => {
   expect(names).toContain('Naples');
   // Belmar was once called Ocean Beach.
   expect(names).not.toContain('Belmar');
+});
+
+test('a tide station whose position is far out at sea is not listed', () => {
+  expect(searchPlaces('neiafu').map(({ kind }) => kind)).not.toContain('station');
 });
 
 test('an island is listed once, without the shore points that carry its name', () => {
