@@ -12,7 +12,7 @@ import { readTideStations } from './tideDatabase';
 const TECHNICAL_NAME = /\d|\b(bridge|creek|river|canal|slough|bayou|platform|near|nr|icww|buoy)\b/;
 const MAX_COAST_DISTANCE_METERS = 1_000;
 const SAME_PLACE_DISTANCE_METERS = 30_000;
-/** A station farther out is on a reef or has a wrong position, as Neiafu has in the Atlantic. */
+/** A station farther out is on a reef or a platform. */
 const MAX_SHORE_DISTANCE_METERS = 30_000;
 /** A station keeps its listed country when that has a town within this distance. */
 const LISTED_COUNTRY_RADIUS_METERS = 500_000;

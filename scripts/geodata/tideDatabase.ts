@@ -15,6 +15,22 @@ export interface Station extends PredictorStation {
 const MIN_TIDAL_AMPLITUDE_METERS = 0.03;
 const MAIN_CONSTITUENTS = ['M2', 'S2', 'K1', 'O1'];
 
+/** Shore stations that the database puts in open sea, most by the sign of their longitude. */
+const MISPLACED_STATION_IDS = [
+  'noaa/6835001', // Djakarta
+  'noaa/TPT2871', // Nandi Waters
+  'noaa/TPT2891', // Niue Island
+  'noaa/TPT2893', // Neiafu
+  'noaa/TPT2897', // Nomuka
+  'noaa/TWC0279', // San Lorenzo
+  'noaa/TWC0401', // Isla Guadalupe
+  'noaa/TWC2321', // Etienne Bay
+  'ticon/boat_cove-rbct-nzl-ttw',
+  'ticon/fishing_rock-rfrt-nzl-ttw',
+  'ticon/owenga-chit-nzl-ttw',
+  'ticon/tubuai-113-fra-refmar',
+];
+
 export function getMeanLevelMeters({ datums, chart_datum: chartDatum = '' }: Station): number {
   return (datums.MSL ?? NaN) - (datums[chartDatum] ?? NaN);
 }
@@ -25,6 +41,7 @@ function isUsable(station: Station): boolean {
   );
   return (
     station.kind === 'tide' &&
+    !MISPLACED_STATION_IDS.includes(station.id) &&
     station.license.commercial_use &&
     Number.isFinite(getMeanLevelMeters(station)) &&
     tidalAmplitude >= MIN_TIDAL_AMPLITUDE_METERS

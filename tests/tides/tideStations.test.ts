@@ -28,6 +28,7 @@ test('finds a station 45 km away', async () => {
 test.each([
   ['55 km from the nearest station', 19.785, 166.618],
   ['on tideless Lake Michigan', 41.88, -87.6],
+  ['in the Atlantic, where the source puts Tonga’s Neiafu', -18.65, 6.02],
 ])('finds nothing %s', async (_, lat, lon) => {
   expect(await tideStations.findNearest({ lat, lon })).toBeNull();
 });
