@@ -46,7 +46,8 @@ export function createCountyEntries(
         (entry) => entry.kind !== 'shore' && entry.countryCode === mainTown.countryCode,
       ),
     ];
-    if (neighbors.some(isNamesake)) return [];
+    // People do type "Orange County".
+    if (!name.endsWith(' County') && neighbors.some(isNamesake)) return [];
     return createEntry(mainTown, {
       kind: 'region',
       name,

@@ -26,6 +26,9 @@ const SAME_LANDMARK_DISTANCE_METERS = 1_500_000;
 const MAX_NAMING_RADIUS_METERS = 120_000;
 const SHORE_POINT_SPACING_METERS = 10_000;
 
+/** What people call a landmark, where Natural Earth lacks it. */
+const COMMON_NAMES: Record<string, string[]> = { Hawaii: ['Big Island', 'Hawaii Island'] };
+
 function getRadiusMeters({ center, rings }: Landmark): number {
   return max(rings.flat(), (vertex) => getDistanceMeters(center, vertex)) ?? POINT_RADIUS_METERS;
 }
@@ -53,7 +56,7 @@ function createLandmarkEntry(landmark: Landmark, findNearbyTowns: NearbyTownFind
   return createEntry(point, {
     kind,
     name,
-    synonyms: [localName],
+    synonyms: [localName, ...(COMMON_NAMES[name] ?? [])],
     alternateNames: translations,
     ...(towns.length > 0
       ? getSharedCodes(towns)

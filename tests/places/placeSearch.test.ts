@@ -54,6 +54,8 @@ test('an alternate name ranks below a smaller place whose real name matches as w
 });
 
 test.each([
+  ['big island', { kind: 'island', name: 'Hawaii' }],
+  ['san diego county', { kind: 'region', name: 'San Diego County' }],
   ['maui', { kind: 'island', name: 'Maui', region: 'Hawaii' }],
   ['O‘ahu', { kind: 'island', name: 'Oahu', region: 'Hawaii' }],
   ['bali', { kind: 'island', name: 'Bali', country: 'Indonesia' }],
