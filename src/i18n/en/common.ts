@@ -12,7 +12,7 @@ export const common = {
     offlineTitle: 'You’re offline',
     offlineMessage: 'This will load as soon as you’re back online.',
     serverTitle: 'Can’t reach Offing',
-    serverMessage: 'Check your connection, or try again soon.',
+    serverMessage: 'Check your connection and try again.',
   },
   cachedData: {
     offline: 'Offline – showing data from {{time}}',

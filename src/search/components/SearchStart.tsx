@@ -6,6 +6,7 @@ import { RecentSection } from '@/saved/components/RecentSection';
 import { SavedSection } from '@/saved/components/SavedSection';
 import { useRecentSubjects, useSavedSubjects } from '@/saved/savedStore';
 import type { Subject } from '@/saved/subject';
+import { DecorativeBadges } from '@/ui/DecorativeBadges';
 import { IconBadge } from '@/ui/IconBadge';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -39,17 +40,19 @@ export function SearchStart({ onOpen, onChooseExample }: SearchStartProps) {
       {recent.length > 0 && <RecentSection subjects={recent} onOpen={onOpen} />}
       {subjects.length === 0 && (
         <Section title={t('search.examples.heading')}>
-          <ListGroup>
-            {EXAMPLES.map(({ name, icon }) => (
-              <ListRow
-                key={name}
-                leading={<IconBadge icon={icon} />}
-                title={t(`search.examples.${name}.query`)}
-                subtitle={t(`search.examples.${name}.description`)}
-                onPress={() => onChooseExample(t(`search.examples.${name}.query`))}
-              />
-            ))}
-          </ListGroup>
+          <DecorativeBadges>
+            <ListGroup>
+              {EXAMPLES.map(({ name, icon }) => (
+                <ListRow
+                  key={name}
+                  leading={<IconBadge icon={icon} />}
+                  title={t(`search.examples.${name}.query`)}
+                  subtitle={t(`search.examples.${name}.description`)}
+                  onPress={() => onChooseExample(t(`search.examples.${name}.query`))}
+                />
+              ))}
+            </ListGroup>
+          </DecorativeBadges>
         </Section>
       )}
     </View>
