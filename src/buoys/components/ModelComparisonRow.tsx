@@ -6,6 +6,7 @@ import { useFormatter } from '@/format/useFormatter';
 import { useNow } from '@/format/useNow';
 import type { Coordinates } from '@/geo/coordinates';
 import { getBuoyHref } from '@/map/sheetLinks';
+import { DecorativeBadges } from '@/ui/DecorativeBadges';
 import { IconBadge } from '@/ui/IconBadge';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -32,20 +33,22 @@ export function ModelComparisonRow({ point }: { point: Coordinates }) {
   const spokenSource = t('buoys.nameAndDistance', { name: buoy.name, distance: distance.spoken });
 
   return (
-    <ListGroup>
-      <ListRow
-        leading={
-          result === 'agrees' ? (
-            <IconBadge icon="check" color="success" />
-          ) : (
-            <IconBadge icon="compare" />
-          )
-        }
-        title={describeResult('text')}
-        subtitle={`${buoy.name}\n${distance.text} · ${age.text}`}
-        label={`${describeResult('spoken')}, ${spokenSource}, ${age.spoken}`}
-        onPress={() => router.push(getBuoyHref(buoy.id))}
-      />
-    </ListGroup>
+    <DecorativeBadges>
+      <ListGroup>
+        <ListRow
+          leading={
+            result === 'agrees' ? (
+              <IconBadge icon="check" color="success" />
+            ) : (
+              <IconBadge icon="compare" />
+            )
+          }
+          title={describeResult('text')}
+          subtitle={`${buoy.name}\n${distance.text} · ${age.text}`}
+          label={`${describeResult('spoken')}, ${spokenSource}, ${age.spoken}`}
+          onPress={() => router.push(getBuoyHref(buoy.id))}
+        />
+      </ListGroup>
+    </DecorativeBadges>
   );
 }

@@ -11,6 +11,7 @@ import { getTimelineTimes } from '@/timeline/timelineSteps';
 import { coverageStore, HALF_DETENT } from '@/ui/presentation';
 import { CARD_GAP, SCREEN_MARGIN } from '@/ui/theme';
 import { ToastView } from '@/ui/ToastView';
+import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
 import { useWaveLayer } from '@/waves/hooks/useWaveLayer';
 
 import { useMapEvents } from '../hooks/useMapEvents';
@@ -31,6 +32,7 @@ const INITIAL_PANEL_HEIGHT = 146;
 export function HomeScreen() {
   const safeArea = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const isCompact = useIsCompactWidth();
   const coveredFraction = useSnapshot(coverageStore).fraction;
   const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
   const [isTimelineOpen, setIsTimelineOpen] = useState(false);
@@ -43,6 +45,8 @@ export function HomeScreen() {
 
   const isSheetOpen = coveredFraction > 0;
   const isMapCovered = coveredFraction > HALF_DETENT;
+  // On a small phone it would cover the sheet's subject, and the sheet has its own notice.
+  const hasRoomForBanner = !isSheetOpen || !isCompact;
   const headerTop = safeArea.top + HEADER_MARGIN;
   const panelBottom = Math.max(safeArea.bottom, CARD_GAP);
   const panelTop = panelBottom + panelHeight;
@@ -84,7 +88,7 @@ export function HomeScreen() {
         <View style={[styles.overlay, { top: headerTop }]}>
           <MapHeader waveLayer={waveLayer} />
           <ToastView />
-          <StatusBanner waveLayer={waveLayer} />
+          {hasRoomForBanner && <StatusBanner waveLayer={waveLayer} />}
         </View>
       )}
       <View

@@ -8,6 +8,7 @@ import type { Place } from '@/places/placeIndex';
 import { SubjectRow } from '@/saved/components/SubjectRow';
 import { getSubjectKey, type Subject } from '@/saved/subject';
 import { IconBadge } from '@/ui/IconBadge';
+import { preventBreaksInPhrases } from '@/ui/lineBreaks';
 import { ListRow } from '@/ui/ListRow';
 
 import type { SearchIndex } from '../hooks/useSearchIndex';
@@ -39,7 +40,7 @@ function CoordinatesRow({ item: point, onOpen }: ResultRowProps<Coordinates>) {
   return (
     <ListRow
       leading={<IconBadge icon="compass" />}
-      title={text}
+      title={preventBreaksInPhrases(text)}
       label={`${spoken}, ${t('search.openCoordinates')}`}
       subtitle={t('search.openCoordinates')}
       trailing={null}
