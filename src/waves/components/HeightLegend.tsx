@@ -21,8 +21,8 @@ export function HeightLegend() {
   const { units } = useSettings();
   const { displayUnits, formatHeight } = useFormatter();
   const { innerTicks, maximumLabel } = getLegendLabels(displayUnits.height);
-  // On a narrow scale "0.5" and "1" would run together.
-  const ticks = useIsCompactWidth() ? innerTicks.filter(({ value }) => value >= 1) : innerTicks;
+  // On a narrow scale the outer ticks would run into their neighbours.
+  const ticks = useIsCompactWidth() ? innerTicks.slice(1, -1) : innerTicks;
 
   return (
     <View style={styles.legend}>
