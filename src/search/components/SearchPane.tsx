@@ -33,7 +33,7 @@ export function SearchPane({ shownWhen, children }: SearchPaneProps) {
     <View
       collapsable={false}
       aria-hidden={isHidden}
-      style={[styles.pane, isHidden && shownWhen === 'typed' && styles.transparent]}
+      style={[styles.pane, isHidden && shownWhen === 'typed' && styles.offScreen]}
     >
       <ScrollView
         ref={scrollViewRef}
@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((palette) =>
   StyleSheet.create({
     pane: { ...StyleSheet.absoluteFill, backgroundColor: palette.sheet },
     // With `display: 'none'`, iOS would create the scroll view after the keyboard, without an inset.
-    transparent: { opacity: 0, pointerEvents: 'none' },
+    offScreen: { transform: [{ translateX: '-100%' }] },
     content: { paddingTop: 8 },
   }),
 );
