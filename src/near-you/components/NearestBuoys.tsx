@@ -9,7 +9,7 @@ import { useFormatter } from '@/format/useFormatter';
 import { rankByDistance, type Coordinates, type Ranked } from '@/geo/coordinates';
 import { getBuoyHref } from '@/map/sheetLinks';
 import { Card } from '@/ui/Card';
-import { preventBreaksInPhrases } from '@/ui/lineBreaks';
+import { preventBreaks } from '@/ui/lineBreaks';
 import { ListGroup } from '@/ui/ListGroup';
 import { LoadError } from '@/ui/LoadError';
 import { Notice } from '@/ui/Notice';
@@ -69,7 +69,7 @@ export function NearestBuoys({ origin }: { origin: Coordinates }) {
             icon="buoy"
             color="accent"
             text={t('nearYou.noBuoyNearby', {
-              distance: preventBreaksInPhrases(formatDistance(buoys[0].distanceMeters).text),
+              distance: preventBreaks(formatDistance(buoys[0].distanceMeters).text),
             })}
           />
         )}

@@ -5,7 +5,7 @@ import { useFormatter } from '@/format/useFormatter';
 import type { Ranked } from '@/geo/coordinates';
 import type { Water } from '@/places/nearestWaters';
 import { useServices } from '@/platform/services';
-import { preventBreaksInPhrases } from '@/ui/lineBreaks';
+import { preventBreaks } from '@/ui/lineBreaks';
 import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
 import { Section } from '@/ui/Section';
@@ -32,7 +32,7 @@ export function WaterList({ waters }: { waters: Ranked<Water>[] }) {
           icon="land"
           color="accent"
           text={t('nearYou.farFromCoast', {
-            distance: preventBreaksInPhrases(formatDistance(nearestMeters).text),
+            distance: preventBreaks(formatDistance(nearestMeters).text),
           })}
         />
       )}
