@@ -1,17 +1,13 @@
 import { createContext, use, type ReactNode } from 'react';
 
-import { useIsLargeText } from './theme';
-import { useIsCompactWidth } from './useIsCompactWidth';
+import { useIsSpaceLimited } from './useIsSpaceLimited';
 
 const ShowsRowBadgesContext = createContext(true);
 
 /** The list rows inside give their leading badge's room to the text, where room is short. */
 export function DecorativeBadges({ children }: { children: ReactNode }) {
-  const isCompact = useIsCompactWidth();
-  const isLargeText = useIsLargeText();
-  return (
-    <ShowsRowBadgesContext value={!isCompact && !isLargeText}>{children}</ShowsRowBadgesContext>
-  );
+  const isSpaceLimited = useIsSpaceLimited();
+  return <ShowsRowBadgesContext value={!isSpaceLimited}>{children}</ShowsRowBadgesContext>;
 }
 
 export function useShowsRowBadges(): boolean {

@@ -7,7 +7,7 @@ import { preventBreaksInPhrases } from './lineBreaks';
 import { Text } from './Text';
 import { useIsLargeText } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
-import { useIsCompactWidth } from './useIsCompactWidth';
+import { useIsSpaceLimited } from './useIsSpaceLimited';
 
 interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
   title: string;
@@ -32,11 +32,10 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
-  const isCompact = useIsCompactWidth();
+  const isSpaceLimited = useIsSpaceLimited();
   const showsBadge = useShowsRowBadges();
   const spokenLabel = label ?? (subtitle ? `${title}, ${subtitle}` : title);
-  const formatLine = (text: string) =>
-    isLargeText || isCompact ? preventBreaksInPhrases(text) : text;
+  const formatLine = (text: string) => (isSpaceLimited ? preventBreaksInPhrases(text) : text);
   const content = (
     <>
       {showsBadge && leading}

@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { GridCell } from '@/api/types';
 import { Card } from '@/ui/Card';
-import { useIsLargeText } from '@/ui/theme';
-import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
+import { useIsSpaceLimited } from '@/ui/useIsSpaceLimited';
 
 import { getStepTime } from '../forecastSteps';
 import type { ForecastSelection } from '../hooks/useForecastSelection';
@@ -22,10 +21,8 @@ export interface ForecastProps {
 /** Five days at a glance, above one day in detail. */
 export function ForecastCard({ steps, selection, surroundings }: ForecastProps) {
   const { timeZone } = surroundings;
-  const isLargeText = useIsLargeText();
-  const isCompact = useIsCompactWidth();
   // The wave card and the chart do not fit on the screen together.
-  const needsValues = isLargeText || isCompact;
+  const needsValues = useIsSpaceLimited();
 
   return (
     <Card style={styles.card}>

@@ -10,8 +10,7 @@ import { formatReportTitle, getCellPoint } from '@/reports/descriptors';
 import { usePlaceName } from '@/reports/hooks/usePlaceName';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { useIsLargeText } from '@/ui/theme';
-import { useIsCompactWidth } from '@/ui/useIsCompactWidth';
+import { useIsSpaceLimited } from '@/ui/useIsSpaceLimited';
 
 import { getLocalDate, type LogEntry, type SyncState } from '../logEntry';
 import { SyncStateBadge } from './SyncStateBadge';
@@ -26,8 +25,7 @@ export function EntryRow({ entry, syncState, onDelete }: EntryRowProps) {
   const { t } = useTranslation();
   const { formatHeight, formatPeriod, formatTime } = useFormatter();
   const placeName = usePlaceName(getCellPoint(entry));
-  const isCompact = useIsCompactWidth();
-  const separator = useIsLargeText() || isCompact ? '\n' : ' · ';
+  const separator = useIsSpaceLimited() ? '\n' : ' · ';
   const localDate = getLocalDate(entry);
   const title = formatReportTitle(t, entry);
 
